@@ -1,0 +1,4 @@
+export const HEARTBEAT_INTERVAL_MS = 15_000;
+
+export const CLOSE_CODE_SESSION_EXPIRED = 4401;
+export const CLOSE_CODE_FORBIDDEN = 4403;
