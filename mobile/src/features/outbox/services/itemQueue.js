@@ -1,0 +1,142 @@
+import { findSupersededItems } from "../utils/entryChanges.js";
+import { createItemCleanup } from "./itemCleanup.js";
+import { QUEUED_STATUS } from "./recordFormat.js";
+
+/**
+ * Holds the items of all users in memory, mirrors them in `itemStorage`, and
+ * exposes those of the current user in `store`.
+ */
+export function createItemQueue({ store, itemStorage, photoFiles }) {
+  let items = [];
+  let userId = null;
+  let loadPromise = null;
+  const storedLocalIds = new Set();
+  const cleanup = createItemCleanup({
+    itemStorage,
+    photoFiles,
+    getQueuedItems: () => items,
+  });
+
+  function setItems(nextItems) {
+    items = nextItems;
+    store.setState({ items: items.filter((item) => item.userId === userId) });
+  }
+
+  function setItemsAndDropSuperseded(nextItems) {
+    const supersededItems = findSupersededItems(nextItems);
+    setItems(nextItems.filter((item) => !supersededItems.includes(item)));
+    cleanup.scheduleRemoval(supersededItems);
+  }
+
+  function replaceItem(item) {
+    setItems(items.map((other) => (other.seq === item.seq ? item : other)));
+  }
+
+  function excludeItem(item) {
+    setItems(items.filter((other) => other.seq !== item.seq));
+  }
+
+  function setUserId(nextUserId) {
+    userId = nextUserId;
+    setItems(items);
+  }
+
+  async function loadItems() {
+    try {
+      const storedItems = await itemStorage.loadItems();
+      storedItems.forEach((item) => storedLocalIds.add(item.localId));
+      setItemsAndDropSuperseded(storedItems);
+      store.setState({ loadStatus: "ready" });
+    } catch (error) {
+      loadPromise = null;
+      store.setState({ loadStatus: "failed" });
+      throw error;
+    }
+  }
+
+  /** Loads the stored items once. After a failure, the next call loads again. */
+  function ensureLoaded() {
+    loadPromise ??= loadItems();
+    return loadPromise;
+  }
+
+  /** Stores `fields` as the last item. The sender sees it only after the write. */
+  async function appendItem(fields) {
+    const item = {
+      ...fields,
+      seq: itemStorage.allocateSeq(),
+      ...QUEUED_STATUS,
+    };
+    try {
+      await itemStorage.writeItem(item);
+    } catch (error) {
+      // On iOS a failed write still reads back. The payload is left out because
+      // the photo file still belongs to the composer.
+      await cleanup.scheduleRemoval([{ ...item, payload: null }]);
+      throw error;
+    }
+    storedLocalIds.add(item.localId);
+    setItemsAndDropSuperseded([...items, item]);
+  }
+
+  function isAlreadyStored(fields) {
+    return (
+      storedLocalIds.has(fields.localId) ||
+      itemStorage.getLastSubmissionId(fields) === fields.localId
+    );
+  }
+
+  function completeItem(item) {
+    excludeItem(item);
+    cleanup.scheduleRemoval([item]);
+  }
+
+  // A lost status write costs one repeated request or one more tap after the
+  // next launch. Neither affects the order.
+  function saveStatus(item) {
+    replaceItem(item);
+    itemStorage.writeStatus(item).catch(() => {});
+  }
+
+  async function requeueItem(item) {
+    const readItem = item.payload ? item : await itemStorage.reloadItem(item);
+    if (readItem === null) excludeItem(item);
+    else if (readItem.payload === null) replaceItem(readItem);
+    else saveStatus({ ...readItem, ...QUEUED_STATUS });
+  }
+
+  /** Removes the newest item first, so an interruption never unblocks a later one. */
+  async function discardItems(discardedItems) {
+    for (const item of [...discardedItems].reverse()) {
+      await cleanup.removeItem(item);
+      excludeItem(item);
+    }
+  }
+
+  async function getPhotoFileNames() {
+    await ensureLoaded();
+    // An unreadable record may refer to any file.
+    return items.some((item) => item.payload === null)
+      ? photoFiles.list()
+      : cleanup.listPhotoFileNames();
+  }
+
+  return {
+    ensureLoaded,
+    setUserId,
+    getUserId: () => userId,
+    findItem: (localId) =>
+      store.getState().items.find((item) => item.localId === localId),
+    listEntryItems: (entryId) =>
+      items.filter((item) => item.entryId === entryId),
+    listUserItems: (ownerId) => items.filter((item) => item.userId === ownerId),
+    isAlreadyStored,
+    appendItem,
+    replaceItem,
+    saveStatus,
+    requeueItem,
+    completeItem,
+    discardItems,
+    getPhotoFileNames,
+  };
+}
