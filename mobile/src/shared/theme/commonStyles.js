@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import {
+  colors,
+  fonts,
+  radii,
+  sizes,
+  textColors,
+  typeScale,
+} from "./tokens.json";
+
+export const commonStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  centeredText: { textAlign: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  wrappingRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 4,
+  },
+  gutter: { paddingHorizontal: sizes.gutter },
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    paddingVertical: 10,
+    paddingHorizontal: 13,
+  },
+  inputText: {
+    color: textColors.primary,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.headline.fontSize,
+  },
+});
