@@ -1,0 +1,30 @@
+import websocket from "@fastify/websocket";
+import { JSON_MAX_BYTES } from "@scenewire/contract/limits";
+import Fastify, { LogController } from "fastify";
+import apiPlugin from "./http/apiPlugin.js";
+import { handleError } from "./http/errorHandler.js";
+import { MINUTE_MS } from "./time.js";
+
+// Long enough for the app's largest photo chunk on a 50 kbit/s link.
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+const SOCKET_MESSAGE_MAX_BYTES = 1024;
+const SOCKET_CLOSE_TIMEOUT_MS = 2000;
+
+/** Builds the Fastify instance that serves the API over `services`. It does not listen yet. */
+export function buildServer({ services, clock, logger }) {
+  const app = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: JSON_MAX_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.register(websocket, {
+    options: {
+      maxPayload: SOCKET_MESSAGE_MAX_BYTES,
+      closeTimeout: SOCKET_CLOSE_TIMEOUT_MS,
+    },
+  });
+  app.register(apiPlugin, { services, clock });
+  return app;
+}

@@ -1,0 +1,120 @@
+import { isDeepStrictEqual } from "node:util";
+import { retryOnConflict } from "../database/retryOnConflict.js";
+import { assertTickerAccess } from "../tickers/tickerService.js";
+import { getTimestamp } from "../time.js";
+import { parseInput } from "../validation.js";
+import { assertAuthorAccess, isTombstone } from "./entryAccess.js";
+import {
+  applyDeletion,
+  applyDueTime,
+  applyImageRemoval,
+  applyPin,
+  applyPublish,
+  applyPut,
+  getRemovedPhotos,
+} from "./entryRules.js";
+import { entryInputSchema } from "./entrySchemas.js";
+
+/**
+ * A write takes two database round trips: one loads its context, and one saves the outcome
+ * provided that the context still holds. No lock is held while JavaScript runs.
+ */
+export function createEntryWriteService({ stores, photos, clock }) {
+  function runWrite({ entryId, input, idempotencyKey }, attempt) {
+    return retryOnConflict(async () => {
+      const context = await stores.entryWrites.loadContext({
+        entryId,
+        tickerId: input?.tickerId,
+        idempotencyKey,
+      });
+      return attempt({ ...context, now: getTimestamp(clock) });
+    });
+  }
+
+  async function commitRule(rule, context, request) {
+    if (context.isReplay) return context.entry;
+
+    const { entryId, idempotencyKey } = request;
+    const nextEntry = rule(context, request);
+    if (isDeepStrictEqual(nextEntry, context.entry)) {
+      // Without its key on record, a late duplicate of this request could undo a later change.
+      if (idempotencyKey) {
+        await stores.entryWrites.recordKey({ entryId, idempotencyKey });
+      }
+      return context.entry;
+    }
+
+    const removedPhotoIds = getRemovedPhotos(context, nextEntry).map(
+      ({ id }) => id,
+    );
+    const savedEntry = await stores.entryWrites.saveEntry({
+      entry: nextEntry,
+      lockReason: context.ticker.lockReason,
+      idempotencyKey,
+      removedPhotoIds,
+      now: context.now,
+    });
+    if (savedEntry) await photos.deleteFiles(removedPhotoIds);
+    return savedEntry;
+  }
+
+  function writeAsAuthor(rule, request) {
+    return runWrite(request, (context) => {
+      assertAuthorAccess(request.actor, context);
+      return commitRule(rule, context, request);
+    });
+  }
+
+  function writeWithRole(minimumRole, rule, request) {
+    return runWrite(request, (context) => {
+      assertTickerAccess(request.actor, context.ticker, minimumRole);
+      return commitRule(rule, context, request);
+    });
+  }
+
+  return {
+    /** Creates or updates an entry. `request` is `{ actor, entryId, input, idempotencyKey }`. */
+    async putEntry(request) {
+      const input = parseInput(entryInputSchema, request.input);
+      return writeAsAuthor(applyPut, { ...request, input });
+    },
+
+    publishEntry: (request) => writeAsAuthor(applyPublish, request),
+
+    removeImage: (request) => writeAsAuthor(applyImageRemoval, request),
+
+    deleteEntry(request) {
+      const { actor, entryId } = request;
+      return runWrite(request, (context) => {
+        if (!context.entry) {
+          return stores.entryWrites.insertTombstone({
+            entryId,
+            authorId: actor.userId,
+            now: context.now,
+          });
+        }
+        assertAuthorAccess(actor, context);
+        return isTombstone(context.entry)
+          ? { id: entryId, state: "deleted" }
+          : commitRule(applyDeletion, context, request);
+      });
+    },
+
+    /** `request` is `{ actor, entryId, isPinned }`. */
+    setPinned: (request) => writeWithRole("desk", applyPin, request),
+
+    /** Deletes an entry of any author. */
+    takeDownEntry: (request) => writeWithRole("admin", applyDeletion, request),
+
+    /** Safe to run in several processes: each entry's revision lets only one of them publish it. */
+    async publishDueEntries() {
+      const entryIds = await stores.entryReads.listDueIds(getTimestamp(clock));
+      for (const entryId of entryIds) {
+        const request = { entryId };
+        await runWrite(request, (context) =>
+          commitRule(applyDueTime, context, request),
+        );
+      }
+    },
+  };
+}
