@@ -1,9 +1,12 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
+import { commonStyles } from "@shared/theme/commonStyles";
 import { radii, textColors, toneSurfaces } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
+import TextButton from "./TextButton";
 import Touchable from "./Touchable";
 
-/** A lasting state. With `onPress` the whole banner is the target of `actionLabel`. */
+/** A lasting state. `onPress` makes its text a button, and `onAction` adds one at its end. */
 export default function Banner({
   tone = "neutral",
   icon: Icon,
@@ -12,45 +15,45 @@ export default function Banner({
   actionLabel,
   role,
   onPress,
-  children,
+  onAction,
 }) {
-  const Container = onPress ? Touchable : View;
+  const Content = onPress ? Touchable : View;
 
   return (
-    <Container
-      role={onPress ? "button" : role}
-      onPress={onPress}
+    <View
+      role={role}
       style={[styles.banner, { backgroundColor: toneSurfaces[tone] }]}
     >
-      <Icon size={17} color={textColors[tone]} />
-      <View style={styles.text}>
-        <Typography variant="label" color={tone}>
-          {message}
-        </Typography>
-        {detail ? (
-          <Typography variant="chip" color="neutral">
-            {detail}
+      <Content onPress={onPress} style={[commonStyles.row, styles.content]}>
+        <Icon size={17} color={textColors[tone]} />
+        <View style={commonStyles.fill}>
+          <Typography variant="label" color={tone}>
+            {message}
           </Typography>
-        ) : null}
-      </View>
-      {onPress && (
-        <Typography variant="label" style={styles.action}>
-          {actionLabel}
-        </Typography>
+          {detail ? (
+            <Typography variant="chip" color="neutral">
+              {detail}
+            </Typography>
+          ) : null}
+        </View>
+        {onPress && !onAction && (
+          <ChevronRight size={18} color={textColors[tone]} />
+        )}
+      </Content>
+      {onAction && (
+        <TextButton
+          variant="label"
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
       )}
-      {children}
-    </Container>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingHorizontal: 12,
-    borderRadius: radii.field,
-  },
-  text: { flex: 1, paddingVertical: 9 },
-  action: { maxWidth: "35%", textAlign: "right" },
+  banner: { flexDirection: "row", borderRadius: radii.field },
+  content: { flex: 1, paddingHorizontal: 12, paddingVertical: 9 },
+  action: { maxWidth: "35%", alignItems: "flex-end", paddingRight: 12 },
 });

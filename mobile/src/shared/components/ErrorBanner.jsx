@@ -1,13 +1,9 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useAnnouncement } from "@shared/hooks/useAnnouncement";
 import Banner from "./Banner";
 
 export default function ErrorBanner({ message, ...bannerProps }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <Banner
       role="alert"

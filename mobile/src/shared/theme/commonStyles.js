@@ -1,12 +1,5 @@
 import { StyleSheet } from "react-native";
-import {
-  colors,
-  fonts,
-  radii,
-  sizes,
-  textColors,
-  typeScale,
-} from "./tokens.json";
+import { colors, fonts, radii, textColors, typeScale } from "./tokens.json";
 
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
@@ -20,7 +13,6 @@ export const commonStyles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  gutter: { paddingHorizontal: sizes.gutter },
   card: {
     backgroundColor: colors.card,
     borderColor: colors.border,
@@ -29,6 +21,7 @@ export const commonStyles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: 13,
   },
+  failedCard: { borderColor: colors.failedBorder },
   inputText: {
     color: textColors.primary,
     fontFamily: fonts.regular,

@@ -1,0 +1,1 @@
+module.exports = require("@scenewire/mobile/babel.config.cjs");

@@ -1,0 +1,1 @@
+module.exports = require("@scenewire/mobile/tailwind.config.cjs");

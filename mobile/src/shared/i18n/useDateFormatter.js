@@ -1,0 +1,7 @@
+import { createContext, use } from "react";
+
+export const DateFormatterContext = createContext(null);
+
+export function useDateFormatter() {
+  return use(DateFormatterContext);
+}
