@@ -1,4 +1,4 @@
-import { createSerialExecutor } from "../utils/serialExecutor.js";
+import { createSerialExecutor } from "../../../shared/libs/serialExecutor.js";
 
 /** Removes the records and photo files of items that have left the queue. */
 export function createItemCleanup({ itemStorage, photoFiles, getQueuedItems }) {

@@ -67,14 +67,7 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
       seq: itemStorage.allocateSeq(),
       ...QUEUED_STATUS,
     };
-    try {
-      await itemStorage.writeItem(item);
-    } catch (error) {
-      // On iOS a failed write still reads back. The payload is left out because
-      // the photo file still belongs to the composer.
-      await cleanup.scheduleRemoval([{ ...item, payload: null }]);
-      throw error;
-    }
+    await itemStorage.writeItem(item);
     storedLocalIds.add(item.localId);
     setItemsAndDropSuperseded([...items, item]);
   }
@@ -108,7 +101,12 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
   /** Removes the newest item first, so an interruption never unblocks a later one. */
   async function discardItems(discardedItems) {
     for (const item of [...discardedItems].reverse()) {
-      await cleanup.removeItem(item);
+      try {
+        await cleanup.removeItem(item);
+      } catch (error) {
+        await itemStorage.restoreItem(item);
+        throw error;
+      }
       excludeItem(item);
     }
   }

@@ -3,6 +3,7 @@ import {
   decodeRecord,
   encodeItem,
   encodeRecord,
+  encodeStatus,
   getItemKey,
   getStatusKey,
   getSubmissionKey,
@@ -95,17 +96,31 @@ export function createItemStorage({ storage, clock }) {
   }
 
   async function writeItem(item) {
-    await storage.multiSet([
-      [getItemKey(item), encodeItem(item)],
-      [SEQ_KEY, encodeRecord({ seq: item.seq })],
-    ]);
+    try {
+      await storage.multiSet([
+        [getItemKey(item), encodeItem(item)],
+        [SEQ_KEY, encodeRecord({ seq: item.seq })],
+      ]);
+    } catch (error) {
+      // On iOS a failed write stays in memory, and the next write would persist it.
+      await storage.removeItem(getItemKey(item)).catch(() => {});
+      throw error;
+    }
     if (item.isSubmission) trackSubmission(getSubmissionKey(item), item);
   }
 
+  /** Undoes a failed removal, which iOS would otherwise persist with the next write. */
+  async function restoreItem(item) {
+    if (item.payload === null) return;
+    const pairs = [
+      [getItemKey(item), encodeItem(item)],
+      [getStatusKey(item), encodeStatus(item)],
+    ];
+    await storage.multiSet(pairs).catch(() => {});
+  }
+
   function writeStatus(item) {
-    const { status, attempts, lastError } = item;
-    const value = encodeRecord({ status, attempts, lastError });
-    return storage.setItem(getStatusKey(item), value);
+    return storage.setItem(getStatusKey(item), encodeStatus(item));
   }
 
   async function removeItem(item) {
@@ -126,6 +141,7 @@ export function createItemStorage({ storage, clock }) {
     writeItem,
     writeStatus,
     removeItem,
+    restoreItem,
     getLastSubmissionId,
   };
 }

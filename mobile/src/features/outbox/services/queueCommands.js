@@ -4,7 +4,7 @@ import {
   buildEntrySnapshot,
 } from "../utils/itemPayloads.js";
 import { isFailed } from "../utils/sendOrder.js";
-import { createSerialExecutor } from "../utils/serialExecutor.js";
+import { createSerialExecutor } from "../../../shared/libs/serialExecutor.js";
 
 /**
  * The editor's changes to the queue. They run one at a time in call order,

@@ -55,6 +55,10 @@ export function encodeItem({ tickerTitle, createdAt, isSubmission, payload }) {
   return encodeRecord({ tickerTitle, createdAt, isSubmission, payload });
 }
 
+export function encodeStatus({ status, attempts, lastError }) {
+  return encodeRecord({ status, attempts, lastError });
+}
+
 /** Returns the queued item stored as `value` under `key`, or null if `value` is invalid. */
 export function decodeItem(key, value) {
   const record = decodeRecord(value);
