@@ -66,8 +66,8 @@ export async function createMemoryApi({
     },
     /** Sends the stored entry to its ticker's sockets, even while events are dropped. */
     emitEntry(entryId) {
-      const { tickerId } = tables.entries.get(entryId);
-      emitEvent({ type: "entry.changed", tickerId, entryId });
+      const { tickerId, revision } = tables.entries.get(entryId);
+      emitEvent({ type: "entry.changed", tickerId, entryId, revision });
     },
     closeSockets: () => events.emit("gap"),
   };

@@ -142,7 +142,12 @@ export function createEntryWriteStore({ tables, notify, onEntrySaved }) {
         tables.idempotencyKeys.add(formatKey({ entryId, idempotencyKey }));
       updatePhotos(write);
       onEntrySaved(savedEntry, idempotencyKey);
-      notify({ type: "entry.changed", tickerId, entryId });
+      notify({
+        type: "entry.changed",
+        tickerId,
+        entryId,
+        revision: savedEntry.revision,
+      });
       return savedEntry;
     },
 
@@ -150,7 +155,7 @@ export function createEntryWriteStore({ tables, notify, onEntrySaved }) {
       tables.idempotencyKeys.add(formatKey(write));
     },
 
-    async insertTombstone({ entryId, authorId }) {
+    async insertTombstone({ entryId, authorId, removedPhotoIds, now }) {
       if (tables.entries.has(entryId)) return undefined;
       const tombstone = { id: entryId, state: "deleted" };
       tables.entries.set(entryId, {
@@ -159,6 +164,7 @@ export function createEntryWriteStore({ tables, notify, onEntrySaved }) {
         authorId,
         revision: 1,
       });
+      updatePhotos({ entry: tombstone, removedPhotoIds, now });
       return tombstone;
     },
   };

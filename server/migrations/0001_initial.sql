@@ -119,7 +119,7 @@ DECLARE
 BEGIN
   CASE TG_TABLE_NAME
     WHEN 'entries' THEN
-      payload = json_build_object('type', 'entry.changed', 'tickerId', NEW.ticker_id, 'entryId', NEW.id);
+      payload = json_build_object('type', 'entry.changed', 'tickerId', NEW.ticker_id, 'entryId', NEW.id, 'revision', NEW.revision);
     WHEN 'tickers' THEN
       payload = json_build_object('type', 'ticker.changed', 'tickerId', NEW.id);
     WHEN 'sessions' THEN

@@ -20,3 +20,12 @@ export function createFieldError(field, message) {
     fields: [field],
   });
 }
+
+/** Returns the messages of `error` and its causes on one line, for the operator's terminal. */
+export function describeError(error) {
+  // A connection that fails on both IPv4 and IPv6 gives an AggregateError without a message.
+  const causes = error.errors ?? (error.cause ? [error.cause] : []);
+  return [error.message, ...causes.map(describeError)]
+    .filter(Boolean)
+    .join(": ");
+}

@@ -1,4 +1,5 @@
 import closeWithGrace from "close-with-grace";
+import { describeError } from "./errors.js";
 import { createLogger } from "./logger.js";
 import { readSettings } from "./settings.js";
 import { startServer } from "./startServer.js";
@@ -19,6 +20,6 @@ try {
     },
   );
 } catch (error) {
-  console.error(`Scenewire cannot start:\n${error.message}`);
+  console.error(`Scenewire cannot start:\n${describeError(error)}`);
   process.exitCode = 1;
 }

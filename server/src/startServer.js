@@ -14,6 +14,8 @@ import webPlugin from "./web/webPlugin.js";
 
 // Room for a whole audience that reconnects at once; the kernel caps it at somaxconn.
 const LISTEN_BACKLOG = 8192;
+// How long requests in flight may take at shutdown. A phone replays one that is cut off.
+const DRAIN_TIMEOUT_MS = 3000;
 
 /**
  * Migrates the database, then serves the API, the embed and the dashboard and runs the jobs.
@@ -62,7 +64,12 @@ export async function startServer({
   });
 
   async function close() {
+    const drainTimer = setTimeout(
+      () => app.server.closeAllConnections(),
+      DRAIN_TIMEOUT_MS,
+    );
     await app.close();
+    clearTimeout(drainTimer);
     await stopJobs();
     await changeBus.close();
     await database.close();

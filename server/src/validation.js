@@ -28,14 +28,21 @@ export function createNameSchema(maxLength) {
     .min(1, "must not be empty");
 }
 
-/** Returns `input` as parsed by `schema`, or throws validation_failed. */
-export function parseInput(schema, input) {
+/** Returns `{ value }`, or `{ error }` with validation_failed, as Fastify expects of a validator. */
+export function validateInput(schema, input) {
   const { success, data, error } = schema.safeParse(input);
-  if (success) return data;
+  if (success) return { value: data };
 
   const fields = error.issues.map(({ path }) => path.join(".") || "input");
   const message = error.issues
     .map((issue, index) => `${fields[index]}: ${issue.message}`)
     .join("; ");
-  throw new ApiError("validation_failed", message, { fields });
+  return { error: new ApiError("validation_failed", message, { fields }) };
+}
+
+/** Returns `input` as parsed by `schema`, or throws validation_failed. */
+export function parseInput(schema, input) {
+  const { value, error } = validateInput(schema, input);
+  if (error) throw error;
+  return value;
 }

@@ -12,5 +12,7 @@ export async function migrateDatabase({ databaseUrl, logger }) {
     singleTransaction: true,
     advisoryLockMode: "wait",
     log: (message) => logger.info(message),
+  }).catch((cause) => {
+    throw new Error("Cannot migrate the database at DATABASE_URL", { cause });
   });
 }

@@ -3,7 +3,7 @@ import { assertTickerAccess } from "../tickers/tickerService.js";
 
 /** A tombstone records the deletion of an entry that never arrived. */
 export function isTombstone(entry) {
-  return entry?.tickerId === null;
+  return entry.tickerId === null;
 }
 
 /** Throws unless the context's entry is the actor's own, or is new in a ticker of their workspace. */

@@ -36,6 +36,7 @@ export function createEntryWriteService({ stores, photos, clock }) {
 
     const { entryId, idempotencyKey } = request;
     const nextEntry = rule(context, request);
+    if (isTombstone(nextEntry)) return { id: entryId, state: "deleted" };
     if (isDeepStrictEqual(nextEntry, context.entry)) {
       // Without its key on record, a late duplicate of this request could undo a later change.
       if (idempotencyKey) {
@@ -56,6 +57,20 @@ export function createEntryWriteService({ stores, photos, clock }) {
     });
     if (savedEntry) await photos.deleteFiles(removedPhotoIds);
     return savedEntry;
+  }
+
+  async function commitTombstone(context, { actor, entryId }) {
+    const removedPhotoIds = context.photos
+      .filter(({ authorId }) => authorId === actor.userId)
+      .map(({ id }) => id);
+    const tombstone = await stores.entryWrites.insertTombstone({
+      entryId,
+      authorId: actor.userId,
+      removedPhotoIds,
+      now: context.now,
+    });
+    if (tombstone) await photos.deleteFiles(removedPhotoIds);
+    return tombstone;
   }
 
   function writeAsAuthor(rule, request) {
@@ -86,17 +101,9 @@ export function createEntryWriteService({ stores, photos, clock }) {
     deleteEntry(request) {
       const { actor, entryId } = request;
       return runWrite(request, (context) => {
-        if (!context.entry) {
-          return stores.entryWrites.insertTombstone({
-            entryId,
-            authorId: actor.userId,
-            now: context.now,
-          });
-        }
+        if (!context.entry) return commitTombstone(context, request);
         assertAuthorAccess(actor, context);
-        return isTombstone(context.entry)
-          ? { id: entryId, state: "deleted" }
-          : commitRule(applyDeletion, context, request);
+        return commitRule(applyDeletion, context, request);
       });
     },
 

@@ -44,11 +44,25 @@ const SAVE_ENTRY = `
     ON CONFLICT DO NOTHING
   ), changed_photos AS (
     UPDATE photos
-    SET state = CASE WHEN image_path = $10 THEN 'attached' ELSE 'removed' END, updated_at = $1
+    SET state = CASE WHEN image_path = $10 THEN 'attached' ELSE 'removed' END,
+      alt = '', updated_at = $1
     FROM saved
     WHERE entry_id = $5 AND state <> 'removed' AND (image_path = $10 OR id = ANY($4))
   )
   SELECT revision, published_at AS "publishedAt", updated_at AS "updatedAt" FROM saved`;
+
+const INSERT_TOMBSTONE = `
+  WITH tombstone AS (
+    INSERT INTO entries (id, author_id, headline, body, state, client_created_at, client_seq,
+      revision, updated_at)
+    VALUES ($1, $2, '', '', 'deleted', $3, 0, 1, $3)
+    ON CONFLICT DO NOTHING
+    RETURNING id, state
+  ), removed_photos AS (
+    UPDATE photos SET state = 'removed', alt = '', updated_at = $3
+    FROM tombstone WHERE photos.id = ANY($4)
+  )
+  SELECT id, state FROM tombstone`;
 
 export function createEntryWriteStore({ database }) {
   return {
@@ -125,15 +139,13 @@ export function createEntryWriteStore({ database }) {
     },
 
     /** Resolves to `{ id, state }`, or to undefined if the entry has arrived meanwhile. */
-    async insertTombstone({ entryId, authorId, now }) {
-      const [tombstone] = await database.query(
-        `INSERT INTO entries (id, author_id, headline, body, state, client_created_at, client_seq,
-           revision, updated_at)
-         VALUES ($1, $2, '', '', 'deleted', $3, 0, 1, $3)
-         ON CONFLICT DO NOTHING
-         RETURNING id, state`,
-        [entryId, authorId, now],
-      );
+    async insertTombstone({ entryId, authorId, removedPhotoIds, now }) {
+      const [tombstone] = await database.query(INSERT_TOMBSTONE, [
+        entryId,
+        authorId,
+        now,
+        removedPhotoIds,
+      ]);
       return tombstone;
     },
   };

@@ -6,7 +6,7 @@ import { ApiError } from "../errors.js";
 import socketRoutes from "../live/socketRoutes.js";
 import photoRoutes from "../photos/photoRoutes.js";
 import tickerRoutes from "../tickers/tickerRoutes.js";
-import { parseInput } from "../validation.js";
+import { validateInput } from "../validation.js";
 import authentication from "./authentication.js";
 import { handleError } from "./errorHandler.js";
 
@@ -41,9 +41,11 @@ export default async function apiPlugin(app, { services, clock }) {
   await app.register(authentication, { services });
 
   allowEmptyJsonBodies(app);
-  app.setValidatorCompiler(({ schema }) => (input) => ({
-    value: parseInput(schema, input),
-  }));
+  app.setValidatorCompiler(
+    ({ schema }) =>
+      (input) =>
+        validateInput(schema, input),
+  );
   app.setErrorHandler(handleError);
   app.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");

@@ -28,13 +28,17 @@ export function createChangeFeed({ stores, changeBus, logger }) {
       changes.push({ type: "ticker.changed", ticker });
     }
 
-    const entryIds = new Set(
-      notifications.flatMap(({ entryId }) => entryId ?? []),
+    const entryNotifications = notifications.filter(({ entryId }) => entryId);
+    const entries = await stores.entryReads.listByIds(
+      entryNotifications.map(({ entryId }) => entryId),
     );
-    const entries = await stores.entryReads.listByIds([...entryIds]);
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-    for (const entryId of entryIds) {
-      changes.push({ type: "entry.changed", entry: entriesById.get(entryId) });
+    for (const { entryId, revision } of entryNotifications) {
+      const entry = entriesById.get(entryId);
+      // A newer revision waits for its own notification. Delivered early, its updatedAt would
+      // move a client's cursor past changes that the client has not received.
+      if (entry.revision === revision)
+        changes.push({ type: "entry.changed", entry });
     }
     return changes;
   }

@@ -1,4 +1,3 @@
-import { ApiError } from "../errors.js";
 import { getActor } from "../workspaces/access.js";
 
 /** The change feed for a signed-in member, which ends when their session or membership does. */

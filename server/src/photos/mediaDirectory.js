@@ -15,6 +15,15 @@ function ignoreMissingFile(error) {
   if (error.code !== "ENOENT") throwMediaError(error);
 }
 
+async function createWritableDirectory(directory) {
+  try {
+    await fs.mkdir(directory, { recursive: true });
+    await fs.access(directory, W_OK);
+  } catch (cause) {
+    throw new Error("Cannot write to MEDIA_DIR", { cause });
+  }
+}
+
 async function accessFile(filePath, flags, callback) {
   const file = await fs.open(filePath, flags, 0o640);
   try {
@@ -35,10 +44,8 @@ export async function openMediaDirectory({ directory }) {
   const getUploadPath = (id) => path.join(uploadDirectory, `${id}.part`);
   const getPhotoPath = (id) => path.join(photoDirectory, `${id}.jpg`);
 
-  for (const subdirectory of [uploadDirectory, photoDirectory]) {
-    await fs.mkdir(subdirectory, { recursive: true });
-    await fs.access(subdirectory, W_OK);
-  }
+  await createWritableDirectory(uploadDirectory);
+  await createWritableDirectory(photoDirectory);
 
   return {
     async getUploadSize(id) {

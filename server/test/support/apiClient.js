@@ -113,6 +113,10 @@ export function createApiClient(identity) {
     putNewEntry,
     putChunk,
     getPage,
+    signIn: ({ email, password }) =>
+      sendRequest("POST", "/auth/login", { json: { email, password } }),
+    getProfile: () => sendRequest("GET", "/me"),
+    getTickers: () => sendRequest("GET", `/workspaces/${workspaceId}/tickers`),
     cloneWith: (overrides) => createApiClient({ ...identity, ...overrides }),
     publishEntry: (entryId, options) =>
       sendRequest("POST", `/entries/${entryId}/publish`, options),
