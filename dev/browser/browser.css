@@ -4,6 +4,10 @@ html {
   color-scheme: dark;
 }
 
+[role="dialog"] {
+  overflow: clip;
+}
+
 textarea {
   field-sizing: content;
 }

@@ -57,7 +57,11 @@ export function applyHistoryPage(thread, page) {
 }
 
 export function applyFirstPage(thread, page) {
-  return { ...applyHistoryPage(thread, page), cursor: page.cursor };
+  // An entry cached before the page was read may have been changed or deleted since.
+  const entries = thread.entries.filter(
+    (entry) => entry.updatedAt > page.cursor,
+  );
+  return { ...applyHistoryPage({ entries }, page), cursor: page.cursor };
 }
 
 export function applyChanges(thread, { entries, cursor }) {

@@ -20,7 +20,7 @@ function getInitials(name) {
 
 function selectGradient(name) {
   const checksum = Array.from(name).reduce(
-    (sum, character) => sum + character.codePointAt(0),
+    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
     0,
   );
   return avatarGradients[checksum % avatarGradients.length];

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-/** Renders `children` once it has been mounted for `delayMs`, so that brief states do not flash. */
-export default function Delayed({ delayMs, children }) {
+/** Renders `children` once it has been mounted for `delayMs`, or while `isImmediate`, so that brief states do not flash. */
+export default function Delayed({ delayMs, isImmediate, children }) {
   const [hasElapsed, setHasElapsed] = useState(false);
 
   useEffect(() => {
@@ -9,5 +9,5 @@ export default function Delayed({ delayMs, children }) {
     return () => clearTimeout(timerId);
   }, [delayMs]);
 
-  return hasElapsed ? children : null;
+  return hasElapsed || isImmediate ? children : null;
 }

@@ -5,6 +5,7 @@ export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   centeredText: { textAlign: "center" },
+  deletedText: { textDecorationLine: "line-through" },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   wrappingRow: {
     flexDirection: "row",

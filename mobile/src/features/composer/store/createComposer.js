@@ -40,6 +40,7 @@ export function createComposer({
     submission: null,
   }));
   const runSerially = createSerialExecutor();
+  let pendingSubmit = null;
 
   function setValues(values) {
     Object.entries(values).forEach(([field, value]) =>
@@ -121,10 +122,11 @@ export function createComposer({
       : outbox.enqueueCreate({ localId, ticker, entryId: newEntryId, content });
   }
 
-  async function submit(options) {
+  async function submit({ isEdit, ...options }) {
     const state = store.getState();
     const submission = { localId: createId(), values: { ...form.getValues() } };
-    // The second tap of a double tap finds the form empty.
+    // The second tap of a double tap finds the edit closed, or the form empty.
+    if (isEdit !== Boolean(state.edit)) return;
     if (!canSubmitValues(submission.values, selectHasPhoto(state))) return;
 
     store.setState({ submission });
@@ -139,6 +141,17 @@ export function createComposer({
       throw error;
     }
     completeSubmission(submission);
+  }
+
+  function scheduleSubmit(options) {
+    // A tap that waits behind a failing one fails too, or it would send the text without its photo.
+    const result = (pendingSubmit ?? Promise.resolve())
+      .then(() => runSerially(() => submit(options)))
+      .finally(() => {
+        if (pendingSubmit === result) pendingSubmit = null;
+      });
+    pendingSubmit = result;
+    return result;
   }
 
   /** Attaches the photo that `photoPromise` resolves to, unless it was removed or replaced meanwhile. */
@@ -198,12 +211,7 @@ export function createComposer({
     startEdit: (entry) => runSerially(() => startEdit(entry)),
     cancelEdit: () => runSerially(cancelEdit),
     /** Files a new entry: `{ ticker, state, scheduledFor }`. Rejects, keeping the text, if it was not stored. */
-    submitEntry: (options) =>
-      runSerially(() => (store.getState().edit ? undefined : submit(options))),
-    /** Saves the open edit. A second tap must not send the text that the first one brings back. */
-    submitEdit: ({ ticker }) =>
-      runSerially(() =>
-        store.getState().edit ? submit({ ticker }) : undefined,
-      ),
+    submitEntry: (options) => scheduleSubmit({ ...options, isEdit: false }),
+    submitEdit: ({ ticker }) => scheduleSubmit({ ticker, isEdit: true }),
   };
 }

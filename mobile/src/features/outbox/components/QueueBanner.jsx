@@ -31,22 +31,17 @@ function RetryBanner({ count, nextAttemptAt, ...bannerProps }) {
   );
 }
 
-/**
- * Sums up the queue in one line, which links to the queue screen unless `isLinked` is false.
- * `revealItem(item)` may show a failed item on the current screen instead, and returns whether it did.
- */
-function QueueBanner({ isLinked = true, revealItem }) {
+function SummaryBanner({ summary, isLinked = true, revealItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outbox } = useServices();
-  const isSessionExpired = useOutbox((state) => state.isSessionExpired);
   const {
     status,
     failedCount,
     failedItem,
     waitingCount: count,
     nextAttemptAt,
-  } = useOutbox(useShallow(summarizeQueue));
+  } = summary;
 
   function openQueue() {
     if (failedItem && revealItem?.(failedItem)) return;
@@ -64,20 +59,18 @@ function QueueBanner({ isLinked = true, revealItem }) {
     onAction: outbox.retryNow,
   };
 
-  if (isSessionExpired) {
-    return (
-      <Banner
-        {...waitingProps}
-        icon={KeyRound}
-        message={t("summary.sessionExpired")}
-        detail={count > 0 && t("summary.waiting", { count })}
-        actionLabel={t("signIn.submit")}
-        onAction={() => navigation.navigate("SignIn")}
-      />
-    );
-  }
-
   switch (status) {
+    case "session_expired":
+      return (
+        <Banner
+          {...waitingProps}
+          icon={KeyRound}
+          message={t("summary.sessionExpired")}
+          detail={count > 0 && t("summary.waiting", { count })}
+          actionLabel={t("signIn.submit")}
+          onAction={() => navigation.navigate("SignIn")}
+        />
+      );
     case "load_failed":
       return (
         <Banner
@@ -95,6 +88,8 @@ function QueueBanner({ isLinked = true, revealItem }) {
           message={t("summary.blocked", { count: failedCount })}
           detail={count > 0 && t("summary.waiting", { count })}
           onPress={onPress}
+          // Another ticker's items may be waiting for a retry.
+          {...(nextAttemptAt !== null && retryProps)}
         />
       );
     case "offline":
@@ -124,27 +119,31 @@ function QueueBanner({ isLinked = true, revealItem }) {
           {...retryProps}
         />
       );
-    case "sending":
-      return <SendingBanner count={count} {...waitingProps} />;
     default:
-      return null;
+      return (
+        <Banner
+          icon={ArrowUp}
+          message={t("summary.sending", { count })}
+          {...waitingProps}
+        />
+      );
   }
 }
 
-function SendingBanner({ count, ...bannerProps }) {
-  const { t } = useTranslation();
-  const isRetry = useOutbox((state) => state.items[0]?.attempts > 0);
-  const banner = (
-    <Banner
-      icon={ArrowUp}
-      message={t("summary.sending", { count })}
-      {...bannerProps}
-    />
-  );
-  return isRetry ? (
-    banner
-  ) : (
-    <Delayed delayMs={SENDING_DELAY_MS}>{banner}</Delayed>
+/**
+ * Sums up the queue in one line, which links to the queue screen unless `isLinked` is false.
+ * `revealItem(item)` may show a failed item on the current screen instead, and returns whether it did.
+ */
+function QueueBanner(props) {
+  const summary = useOutbox(useShallow(summarizeQueue));
+  const isSessionExpired = useOutbox((state) => state.isSessionExpired);
+  const status = isSessionExpired ? "session_expired" : summary.status;
+  if (status === "empty") return null;
+
+  return (
+    <Delayed delayMs={SENDING_DELAY_MS} isImmediate={status !== "sending"}>
+      <SummaryBanner summary={{ ...summary, status }} {...props} />
+    </Delayed>
   );
 }
 

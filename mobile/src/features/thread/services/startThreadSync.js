@@ -42,6 +42,7 @@ export function startThreadSync({
   let connection;
   let reconnectTimerId;
   let failureCount = 0;
+  let isPolling = false;
 
   async function fetchChanges() {
     await threadCache.restoreThread(ticker.id);
@@ -61,9 +62,12 @@ export function startThreadSync({
     }
   }
 
-  // Shows the thread without waiting for the socket, which some networks block.
-  function fetchWithoutSocket() {
-    runSerially(fetchChanges).catch(() => {});
+  // Loads the thread before the socket opens, and on networks that block sockets.
+  async function pollChanges() {
+    if (isPolling) return;
+    isPolling = true;
+    await Promise.allSettled([runSerially(fetchChanges)]);
+    isPolling = false;
   }
 
   function connect() {
@@ -123,10 +127,11 @@ export function startThreadSync({
       connect,
       getReconnectDelayMs(failureCount),
     );
+    if (failureCount > 0) pollChanges();
     failureCount += 1;
   }
 
-  fetchWithoutSocket();
+  pollChanges();
   connect();
 
   return function stopThreadSync() {

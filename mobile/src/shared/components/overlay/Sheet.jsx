@@ -49,6 +49,7 @@ export default function Sheet({ title, label = title, onClose, children }) {
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION_CONFIG}
+          containerStyle={styles.container}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           enablePanDownToClose
@@ -81,6 +82,8 @@ export default function Sheet({ title, label = title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
+  // A clipping container would scroll when a field takes focus while the sheet opens.
+  container: { overflow: "visible" },
   background: {
     backgroundColor: colors.sheet,
     borderTopLeftRadius: radii.sheet,

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 
-const BOTTOM_TOLERANCE_PX = 80;
+const BOTTOM_TOLERANCE_PX = 24;
 
 function getNewestPublishedAt(entries) {
   return entries.findLast((entry) => entry.publishedAt)?.publishedAt ?? "";

@@ -3,13 +3,13 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import IconButton from "@shared/components/IconButton";
-import { getEntryLabel } from "@shared/i18n/getEntryLabel";
 import { useDateFormatter } from "@shared/i18n/useDateFormatter";
 import { copyEntryText, hasEntryText } from "@shared/libs/copyEntryText";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { sizes } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
 import FailedItemButtons from "../../../components/FailedItemButtons";
+import ItemLabel from "../../../components/ItemLabel";
 import ItemProgress from "../../../components/ItemProgress";
 import ItemStateChip from "../../../components/ItemStateChip";
 
@@ -41,9 +41,11 @@ export default function QueueItemCard({ description, onDiscard }) {
         </Typography>
         <ItemStateChip description={description} />
       </View>
-      <Typography variant="headline" numberOfLines={2}>
-        {getEntryLabel(t, text)}
-      </Typography>
+      <ItemLabel
+        description={description}
+        variant="headline"
+        numberOfLines={2}
+      />
       {text?.headline && text.body ? (
         <Typography numberOfLines={2}>{text.body}</Typography>
       ) : null}

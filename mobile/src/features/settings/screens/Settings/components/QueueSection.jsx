@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOutbox } from "@features/outbox/hooks/useOutbox";
+import { isFailed } from "@features/outbox/utils/sendOrder";
 import { translateError } from "@shared/i18n/translateError";
 import { useDateFormatter } from "@shared/i18n/useDateFormatter";
 import { textColors } from "@shared/theme/tokens.json";
@@ -14,6 +15,16 @@ export default function QueueSection() {
   const navigation = useNavigation();
   const { formatTimestamp } = useDateFormatter();
   const { items, lastError, lastSentAt } = useOutbox();
+
+  function describeLastError() {
+    if (lastError)
+      return `${formatTimestamp(lastError.at)} · ${translateError(t, lastError.code)}`;
+    // After a restart, only a failed item still records its error.
+    const failedItem = items.findLast(isFailed);
+    return failedItem
+      ? translateError(t, failedItem.lastError)
+      : t("settings.noError");
+  }
 
   return (
     <View>
@@ -28,11 +39,7 @@ export default function QueueSection() {
       />
       <SettingsRow
         label={t("settings.lastError")}
-        value={
-          lastError
-            ? `${formatTimestamp(lastError.at)} · ${translateError(t, lastError.code)}`
-            : t("settings.noError")
-        }
+        value={describeLastError()}
       />
       {lastSentAt && (
         <SettingsRow

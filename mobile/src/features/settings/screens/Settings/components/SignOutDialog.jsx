@@ -3,26 +3,29 @@ import SquareCheck from "lucide-react-native/icons/square-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import ItemLabel from "@features/outbox/components/ItemLabel";
 import { useQueueDescriptions } from "@features/outbox/hooks/useQueueDescriptions";
 import Chip from "@shared/components/Chip";
 import Dialog from "@shared/components/overlay/Dialog";
 import Touchable from "@shared/components/Touchable";
-import { getEntryLabel } from "@shared/i18n/getEntryLabel";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { textColors } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
 
 const MAX_LISTED_COUNT = 20;
 
-function UnsentItemRow({ description: { item, state, text } }) {
+function UnsentItemRow({ description }) {
   const { t } = useTranslation();
+  const { item, state } = description;
 
   return (
     <View style={commonStyles.row}>
       <View style={commonStyles.fill}>
-        <Typography variant="bodyStrong" numberOfLines={1}>
-          {getEntryLabel(t, text)}
-        </Typography>
+        <ItemLabel
+          description={description}
+          variant="bodyStrong"
+          numberOfLines={1}
+        />
         <Typography variant="caption" color="muted" numberOfLines={1}>
           {item.tickerTitle}
         </Typography>

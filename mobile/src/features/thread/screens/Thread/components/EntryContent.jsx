@@ -6,6 +6,7 @@ import { getEntryPhoto } from "@features/photos/utils/getEntryPhoto";
 import Touchable from "@shared/components/Touchable";
 import { useDateFormatter } from "@shared/i18n/useDateFormatter";
 import { hasEntryText } from "@shared/libs/copyEntryText";
+import { commonStyles } from "@shared/theme/commonStyles";
 import Typography from "@shared/theme/Typography";
 
 // Tall and very wide photos are cropped here; a tap shows them whole.
@@ -20,6 +21,7 @@ export default function EntryContent({ entry, onOpenActions, onOpenPhoto }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormatter();
   const photo = getEntryPhoto(entry);
+  const textStyle = entry.pending?.isDeleting && commonStyles.deletedText;
   const isUnreadable = entry.pending?.items[0].payload === null;
 
   return (
@@ -37,17 +39,12 @@ export default function EntryContent({ entry, onOpenActions, onOpenPhoto }) {
           style={styles.text}
         >
           {entry.headline ? (
-            <Typography
-              variant="headline"
-              style={entry.pending?.isDeleting && styles.deleting}
-            >
+            <Typography variant="headline" style={textStyle}>
               {entry.headline}
             </Typography>
           ) : null}
           {entry.body ? (
-            <Typography style={entry.pending?.isDeleting && styles.deleting}>
-              {entry.body}
-            </Typography>
+            <Typography style={textStyle}>{entry.body}</Typography>
           ) : null}
         </View>
       )}
@@ -82,5 +79,4 @@ export default function EntryContent({ entry, onOpenActions, onOpenPhoto }) {
 
 const styles = StyleSheet.create({
   text: { gap: 4 },
-  deleting: { textDecorationLine: "line-through" },
 });
