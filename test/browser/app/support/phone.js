@@ -99,7 +99,7 @@ export async function launchPhone({
       getText,
     },
     ...{ tap, submitCredentials, chooseMenuOption, pickPhoto, setOnline },
-    getEntry: (text) => entries.filter({ hasText: text }),
+    getEntry: (text) => entries.filter({ hasText: new RegExp(text) }),
     longPressEntry: (text) =>
       entries.getByText(text).click({ delay: LONG_PRESS_MS }),
     goBack: () => tap(strings.common.back),

@@ -12,6 +12,8 @@ import {
 } from "./accountSteps.js";
 import { visitComposer, visitQueueStates, visitThread } from "./threadSteps.js";
 
+export const TOUR_TIMEOUT_MS = 360_000;
+
 const STEPS = [
   visitSignIn,
   visitTickerList,
