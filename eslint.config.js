@@ -3,6 +3,7 @@ import js from "@eslint/js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import expoConfig from "eslint-config-expo/flat.js";
 import globals from "globals";
+import missingOnHermes from "./mobile/test/native/support/missingOnHermes.json" with { type: "json" };
 
 const APP_FILES = ["mobile/index.js", "mobile/src/**/*.{js,jsx}"];
 const DEV_ENTRY_FILES = ["dev/index.js", "dev/browser/**/*.{js,jsx}"];
@@ -47,19 +48,12 @@ const hermesGlobals = {
 };
 
 const propertiesMissingOnPhone = [
-  { property: "toSorted" },
-  { property: "isWellFormed" },
-  { property: "toWellFormed" },
-  { property: "throwIfAborted" },
-  { object: "Array", property: "fromAsync" },
-  { object: "Map", property: "groupBy" },
-  { object: "Object", property: "groupBy" },
-  { object: "Intl", property: "DisplayNames" },
-  { object: "Intl", property: "ListFormat" },
-  { object: "Intl", property: "Locale" },
-  { object: "Intl", property: "PluralRules" },
-  { object: "Intl", property: "RelativeTimeFormat" },
-  { object: "Intl", property: "Segmenter" },
+  ...Object.entries(missingOnHermes.staticMembers).flatMap(([object, names]) =>
+    names.map((property) => ({ object, property })),
+  ),
+  ...Object.values(missingOnHermes.instanceMethods).flatMap((names) =>
+    names.map((property) => ({ property })),
+  ),
 ].map((restriction) => ({
   ...restriction,
   message: "React Native on Hermes does not provide it.",
@@ -151,7 +145,9 @@ export default defineConfig([
   {
     name: "Jest globals",
     files: JEST_FILES,
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: {
+      globals: { ...globals.node, ...globals.jest, nodeRuntime: "readonly" },
+    },
   },
   {
     name: "Hermes",

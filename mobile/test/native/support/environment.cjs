@@ -1,0 +1,22 @@
+const path = require("node:path");
+const { pathToFileURL } = require("node:url");
+const { testEnvironment } = require("jest-expo/jest-preset");
+
+const ReactNativeEnvironment = require(testEnvironment);
+const REPOSITORY_DIRECTORY = path.join(__dirname, "../../../..");
+
+/**
+ * Adds the global `nodeRuntime`. The sandbox imitates Hermes, so the server, sharp and real
+ * network calls run outside it.
+ */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.nodeRuntime = {
+      fetch,
+      importPackage: (name) => import(name),
+      importFile: (repositoryPath) =>
+        import(pathToFileURL(path.join(REPOSITORY_DIRECTORY, repositoryPath))),
+    };
+  }
+};
