@@ -89,6 +89,20 @@ test("the server is checked every 15 s while offline with queued items", async (
   assert.deepEqual(urls, Array(4).fill("/health"));
 });
 
+test("a new entry does not inherit the backoff delay of a discarded item", async () => {
+  const { backend, phone, ticker } = await createOutboxFixture();
+  const entry = await phone.sendEntry(ticker, "A");
+  await backend.waitUntilIdle();
+  backend.switches.failRequests({ code: "unavailable", count: 1 });
+  await phone.editEntry(entry, "A, corrected");
+  await backend.waitUntilIdle();
+  await phone.outbox.discardItem(phone.getItems()[0].localId);
+
+  await phone.sendEntry(ticker, "B");
+
+  assert.deepEqual(await backend.listPublicBodies(), ["A", "B"]);
+});
+
 test("an empty queue makes no request", async () => {
   const { backend, phone } = await createOfflineFixture();
 

@@ -148,3 +148,20 @@ test("nothing can be enqueued while signed out", async () => {
 
   await assert.rejects(phone.sendEntry(ticker, "A"), /session is null/);
 });
+
+test("nothing is sent while an account's items are being erased", async () => {
+  const { backend, phone, ticker } = await createOfflineFixture();
+  await phone.sendEntry(ticker, "A");
+  await backend.waitUntilIdle();
+
+  phone.outbox.eraseUserItems(phone.user.id);
+  phone.goOnline();
+
+  assert.deepEqual(await backend.listPublicBodies(), []);
+});
+
+test("erasing an account without items succeeds", async () => {
+  const { phone } = await createOutboxFixture();
+
+  await assert.doesNotReject(phone.outbox.eraseUserItems(phone.user.id));
+});

@@ -1,3 +1,6 @@
+/** The `entryId` that makes `lockEntry` lock every entry. */
+export const ALL_ENTRIES = Symbol("all entries");
+
 /**
  * Tracks the entries that must not be sent for now. A hold lasts while the editor
  * has the entry open, and is displayed. A lock lasts while a change to the entry
@@ -34,7 +37,9 @@ export function createEntryHolds({ store, onRelease }) {
   }
 
   function isLocked(entryId) {
-    return [...locks].some((lock) => lock.entryId === entryId);
+    return [...locks].some((lock) =>
+      [entryId, ALL_ENTRIES].includes(lock.entryId),
+    );
   }
 
   return { holdEntry, lockEntry, isLocked };

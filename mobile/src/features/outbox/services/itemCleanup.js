@@ -5,18 +5,20 @@ export function createItemCleanup({ itemStorage, photoFiles, getQueuedItems }) {
   const runSerially = createSerialExecutor();
   const backlog = [];
 
-  function listPhotoFileNames(excludedItem) {
-    return [...getQueuedItems(), ...backlog]
-      .filter((item) => item.payload?.photo && item.seq !== excludedItem?.seq)
-      .map((item) => item.payload.photo.fileName);
+  function listStoredItems() {
+    return [...getQueuedItems(), ...backlog];
   }
 
-  /** Removes the record first, so that no stored item refers to a missing file. */
-  async function removeItem(item) {
-    await itemStorage.removeItem(item);
+  /** Removes the records first, so that no stored item refers to a missing file. */
+  async function removeItems(items) {
+    await itemStorage.removeItems(items);
 
-    const fileName = item.payload?.photo?.fileName;
-    if (fileName && !listPhotoFileNames(item).includes(fileName)) {
+    const removedSeqs = items.map((item) => item.seq);
+    const retainedNames = listPhotoFileNames(
+      listStoredItems().filter((item) => !removedSeqs.includes(item.seq)),
+    );
+    for (const fileName of listPhotoFileNames(items)) {
+      if (retainedNames.includes(fileName)) continue;
       // The sweep at the next launch removes a file that is left behind.
       await photoFiles.remove(fileName).catch(() => {});
     }
@@ -26,7 +28,7 @@ export function createItemCleanup({ itemStorage, photoFiles, getQueuedItems }) {
   function flushBacklog() {
     return runSerially(async () => {
       while (backlog.length > 0) {
-        await removeItem(backlog[0]);
+        await removeItems([backlog[0]]);
         backlog.shift();
       }
     });
@@ -41,5 +43,13 @@ export function createItemCleanup({ itemStorage, photoFiles, getQueuedItems }) {
     return flushBacklog().catch(() => {});
   }
 
-  return { removeItem, scheduleRemoval, listPhotoFileNames };
+  return {
+    removeItems,
+    scheduleRemoval,
+    listReferencedFileNames: () => listPhotoFileNames(listStoredItems()),
+  };
+}
+
+function listPhotoFileNames(items) {
+  return items.flatMap((item) => item.payload?.photo?.fileName ?? []);
 }

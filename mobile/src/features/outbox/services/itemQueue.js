@@ -32,8 +32,9 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
     setItems(items.map((other) => (other.seq === item.seq ? item : other)));
   }
 
-  function excludeItem(item) {
-    setItems(items.filter((other) => other.seq !== item.seq));
+  function excludeItems(excludedItems) {
+    const excludedSeqs = excludedItems.map((item) => item.seq);
+    setItems(items.filter((item) => !excludedSeqs.includes(item.seq)));
   }
 
   function setUserId(nextUserId) {
@@ -80,7 +81,7 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
   }
 
   function completeItem(item) {
-    excludeItem(item);
+    excludeItems([item]);
     cleanup.scheduleRemoval([item]);
   }
 
@@ -93,22 +94,19 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
 
   async function requeueItem(item) {
     const readItem = item.payload ? item : await itemStorage.reloadItem(item);
-    if (readItem === null) excludeItem(item);
+    if (readItem === null) excludeItems([item]);
     else if (readItem.payload === null) replaceItem(readItem);
     else saveStatus({ ...readItem, ...QUEUED_STATUS });
   }
 
-  /** Removes the newest item first, so an interruption never unblocks a later one. */
   async function discardItems(discardedItems) {
-    for (const item of [...discardedItems].reverse()) {
-      try {
-        await cleanup.removeItem(item);
-      } catch (error) {
-        await itemStorage.restoreItem(item);
-        throw error;
-      }
-      excludeItem(item);
+    try {
+      await cleanup.removeItems(discardedItems);
+    } catch (error) {
+      await itemStorage.restoreItems(discardedItems);
+      throw error;
     }
+    excludeItems(discardedItems);
   }
 
   async function getPhotoFileNames() {
@@ -116,7 +114,7 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
     // An unreadable record may refer to any file.
     return items.some((item) => item.payload === null)
       ? photoFiles.list()
-      : cleanup.listPhotoFileNames();
+      : cleanup.listReferencedFileNames();
   }
 
   return {

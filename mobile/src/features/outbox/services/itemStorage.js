@@ -110,28 +110,37 @@ export function createItemStorage({ storage, clock }) {
   }
 
   /** Undoes a failed removal, which iOS would otherwise persist with the next write. */
-  async function restoreItem(item) {
-    if (item.payload === null) return;
-    const pairs = [
-      [getItemKey(item), encodeItem(item)],
-      [getStatusKey(item), encodeStatus(item)],
-    ];
-    await storage.multiSet(pairs).catch(() => {});
+  async function restoreItems(items) {
+    const pairs = items
+      .filter((item) => item.payload !== null)
+      .flatMap((item) => [
+        [getItemKey(item), encodeItem(item)],
+        [getStatusKey(item), encodeStatus(item)],
+      ]);
+    if (pairs.length > 0) await storage.multiSet(pairs).catch(() => {});
   }
 
   function writeStatus(item) {
     return storage.setItem(getStatusKey(item), encodeStatus(item));
   }
 
-  async function removeItem(item) {
-    // The newest submission's record is the proof that the composer's text was
-    // filed, so a marker replaces it.
+  // The newest submission's record proves that the composer's text was filed,
+  // so a marker must exist before that record is removed.
+  async function writeSubmissionMarker(item) {
     const submissionKey = getSubmissionKey(item);
     const submission = submissionByKey.get(submissionKey);
     if (submission?.seq === item.seq) {
       await storage.setItem(submissionKey, encodeRecord(submission));
     }
-    await storage.multiRemove([getStatusKey(item), getItemKey(item)]);
+  }
+
+  /** Uses one call: a kill between two could leave an entry without its correction. */
+  async function removeItems(items) {
+    if (items.length === 0) return;
+    await Promise.all(items.map(writeSubmissionMarker));
+    await storage.multiRemove(
+      items.flatMap((item) => [getStatusKey(item), getItemKey(item)]),
+    );
   }
 
   return {
@@ -140,8 +149,8 @@ export function createItemStorage({ storage, clock }) {
     allocateSeq,
     writeItem,
     writeStatus,
-    removeItem,
-    restoreItem,
+    removeItems,
+    restoreItems,
     getLastSubmissionId,
   };
 }

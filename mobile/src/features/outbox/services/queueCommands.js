@@ -1,10 +1,11 @@
+import { createSerialExecutor } from "../../../shared/libs/serialExecutor.js";
 import {
   buildActionPayload,
   buildContentPayload,
   buildEntrySnapshot,
 } from "../utils/itemPayloads.js";
 import { isFailed } from "../utils/sendOrder.js";
-import { createSerialExecutor } from "../../../shared/libs/serialExecutor.js";
+import { ALL_ENTRIES } from "./entryHolds.js";
 
 /**
  * The editor's changes to the queue. They run one at a time in call order,
@@ -134,6 +135,8 @@ export function createQueueCommands({ queue, holds, clock, createId }) {
       ),
     discardItem: (localId) => runItemCommand(localId, discardWithLaterChanges),
     eraseUserItems: (userId) =>
-      runCommand(null, () => queue.discardItems(queue.listUserItems(userId))),
+      runCommand(ALL_ENTRIES, () =>
+        queue.discardItems(queue.listUserItems(userId)),
+      ),
   };
 }

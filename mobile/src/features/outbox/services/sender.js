@@ -41,6 +41,8 @@ export function createSender({
   /** Starts the next request, if one is due. Safe to call at any time. */
   function sendNext() {
     if (activeRequest) return;
+    // A new entry must not inherit the backoff delay of a discarded item.
+    if (store.getState().items.length === 0) retryTimer.resetBackoff();
 
     const plan = planNextRequest();
     if (plan && store.getState().isOnline) {
