@@ -27,7 +27,12 @@ export function createSmallJpeg(seed = 1) {
   return createJpeg({ width: 64, height: 48, noise: 0.5, seed });
 }
 
+/** Resolves to a JPEG that is larger than the first chunk. */
+export function createMediumJpeg() {
+  return createJpeg({ width: 720, height: 540, noise: 0.2 });
+}
+
 /** Resolves to a JPEG of about 420 kB. */
-export function createLargeJpeg(seed = 1) {
-  return createJpeg({ width: 1600, height: 1200, noise: 0.2, seed });
+export function createLargeJpeg() {
+  return createJpeg({ width: 1600, height: 1200, noise: 0.2 });
 }
