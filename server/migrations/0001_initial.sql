@@ -102,7 +102,8 @@ CREATE TABLE entries (
 CREATE UNIQUE INDEX entries_by_change ON entries (ticker_id, updated_at);
 CREATE INDEX entries_published ON entries (ticker_id, published_at) WHERE state = 'published';
 CREATE INDEX entries_unpublished ON entries (ticker_id) WHERE state IN ('draft', 'scheduled');
-CREATE INDEX entries_pinned ON entries (ticker_id, pinned_at) WHERE pinned_at IS NOT NULL;
+CREATE INDEX entries_pinned ON entries (ticker_id, pinned_at)
+  WHERE state = 'published' AND pinned_at IS NOT NULL;
 CREATE INDEX entries_due ON entries (scheduled_for) WHERE state = 'scheduled' AND NOT missed;
 
 -- Kept for good: a phone may replay a write after any time offline.

@@ -3,6 +3,7 @@ import { JSON_MAX_BYTES, PHOTO_MAX_BYTES } from "@scenewire/contract/limits";
 import Fastify, { LogController } from "fastify";
 import apiPlugin from "./http/apiPlugin.js";
 import { handleError } from "./http/errorHandler.js";
+import { createHandshakeThrottle } from "./live/handshakeThrottle.js";
 import { MINUTE_MS } from "./time.js";
 
 // Long enough for the app's largest photo chunk on a 50 kbit/s link.
@@ -25,11 +26,14 @@ export function buildServer({ services, clock, logger }) {
   const app = Fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs at most one line, so it needs no child logger, which each socket would retain.
+    childLoggerFactory: (parentLogger) => parentLogger,
     bodyLimit: JSON_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
   app.addHook("onRequest", closeAfterUnboundedBody);
+  app.addHook("onRequest", createHandshakeThrottle());
   app.register(websocket, {
     options: {
       maxPayload: SOCKET_MESSAGE_MAX_BYTES,

@@ -56,6 +56,7 @@ export async function startServer({
   app.register(webPlugin, {
     database,
     stores,
+    changeBus,
     services,
     mailer,
     i18n,

@@ -1,18 +1,17 @@
-import { fileURLToPath } from "node:url";
-import { runner } from "node-pg-migrate";
-import { getConnectionOptions } from "./connectionOptions.js";
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
 
-/** Applies pending migrations. Processes that start together wait for one another. */
+/**
+ * Applies pending migrations. Processes that start together wait for one another. A worker thread
+ * runs them, so that the server does not keep the migration library in memory.
+ */
 export async function migrateDatabase({ databaseUrl, logger }) {
-  await runner({
-    databaseUrl: getConnectionOptions(databaseUrl),
-    dir: fileURLToPath(new URL("../../migrations", import.meta.url)),
-    migrationsTable: "migrations",
-    direction: "up",
-    singleTransaction: true,
-    advisoryLockMode: "wait",
-    log: (message) => logger.info(message),
-  }).catch((cause) => {
+  const worker = new Worker(new URL("migrationWorker.js", import.meta.url), {
+    workerData: { databaseUrl },
+    execArgv: [],
+  });
+  worker.on("message", (message) => logger.info(message));
+  await once(worker, "exit").catch((cause) => {
     throw new Error("Cannot migrate the database at DATABASE_URL", { cause });
   });
 }

@@ -99,10 +99,9 @@ export function createEntryWriteService({ stores, photos, clock }) {
     removeImage: (request) => writeAsAuthor(applyImageRemoval, request),
 
     deleteEntry(request) {
-      const { actor, entryId } = request;
       return runWrite(request, (context) => {
         if (!context.entry) return commitTombstone(context, request);
-        assertAuthorAccess(actor, context);
+        assertAuthorAccess(request.actor, context);
         return commitRule(applyDeletion, context, request);
       });
     },
