@@ -1,6 +1,6 @@
 import { text } from "node:stream/consumers";
-import promptPassword from "@inquirer/password";
 import { InvalidArgumentError, Option } from "commander";
+import { read } from "read";
 import { idSchema, timestampSchema } from "../validation.js";
 
 function parseArgument(schema, value, errorMessage) {
@@ -47,8 +47,5 @@ export function createEmailOption() {
 export async function readPassword() {
   if (!process.stdin.isTTY)
     return (await text(process.stdin)).split(/\r?\n/)[0];
-  return promptPassword(
-    { message: "Password:", mask: true },
-    { output: process.stderr },
-  );
+  return read({ prompt: "Password:", silent: true, output: process.stderr });
 }

@@ -5,10 +5,11 @@ import path from "node:path";
 import { it } from "node:test";
 import pg from "pg";
 import { createJpeg } from "../../../contract/test/support/jpegFixtures.js";
-import { DAY_MS } from "../../src/time.js";
+import { DAY_MS, getTimestamp } from "../../src/time.js";
 import { assertError, readBody } from "../support/apiClient.js";
 import { describeBackend } from "../support/describeApi.js";
 import { queryDatabase } from "../support/queryDatabase.js";
+import { subscribeSocket } from "../support/socketClient.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 describeBackend("postgres", "storage", (fixture) => {
@@ -88,6 +89,30 @@ describeBackend("postgres", "storage", (fixture) => {
       () => editor.putNewEntry({ id, imagePath }),
     );
     assertError(response, "validation_failed");
+  });
+
+  it("sends no entry ahead of a change that was committed before it", async () => {
+    const { editor, clock } = fixture;
+    const first = await editor.createEntry();
+    const second = await editor.createEntry();
+    const socket = await subscribeSocket(editor);
+
+    // One transaction, so the first change is already superseded when its notification arrives.
+    const statements = [first, second, first].map(
+      ({ id }, index) => `UPDATE entries
+        SET revision = revision + 1, updated_at = '${getTimestamp(clock, 1000 + index)}'
+        WHERE id = '${id}'`,
+    );
+    await query(statements.join(";"));
+
+    const entries = [
+      (await socket.readMessage()).entry,
+      (await socket.readMessage()).entry,
+    ];
+    assert.deepEqual(
+      entries,
+      await editor.listEntries({ since: second.updatedAt }),
+    );
   });
 
   it("does not sweep a photo file that the database does not know", async () => {
