@@ -22,8 +22,8 @@ const FAULTS = {
   "the mail server fails": faults.failMailServer,
 };
 
-async function fetchEntries({ sendRequest, ticker }) {
-  const { entries } = await sendRequest({
+async function fetchEntries({ thread, ticker }) {
+  const { entries } = await thread.sendRequest({
     url: `/tickers/${ticker.id}/entries`,
     workspaceId: ticker.workspaceId,
   });
@@ -103,7 +103,7 @@ for (const [name, injectFault] of Object.entries(FAULTS)) {
     test("every open thread equals a fresh load", async () => {
       for (const editor of editors) {
         await assertConvergence(
-          () => indexLiveEntries(editor.getOpenThread().entries),
+          () => indexLiveEntries(editor.thread.getEntries()),
           indexLiveEntries(await fetchEntries(editor)),
         );
       }

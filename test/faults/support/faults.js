@@ -96,9 +96,7 @@ export async function terminateListeningConnections(context) {
   await enqueueBatches();
   await terminateConnections(cluster, "scenewire-listener");
   await waitUntil(() =>
-    editors.every(({ threadStatuses }) =>
-      threadStatuses.includes("reconnecting"),
-    ),
+    editors.every(({ thread }) => thread.statuses.includes("reconnecting")),
   );
 }
 
@@ -117,7 +115,11 @@ export async function failMediaDirectory({ cluster, editors, enqueueBatches }) {
 export async function failMailServer({ cluster, editors, enqueueBatches }) {
   const [editor] = editors;
   cluster.mailRelay.isFailing = true;
-  await editor.sendRequest({ method: "POST", url: "/auth/logout", data: {} });
+  await editor.thread.sendRequest({
+    method: "POST",
+    url: "/auth/logout",
+    data: {},
+  });
   await enqueueBatches();
   await waitForError([editor], "session_expired");
   await assert.rejects(editor.signIn(), { code: "unavailable" });

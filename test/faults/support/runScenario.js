@@ -34,7 +34,7 @@ export async function runScenario({ injectFault, addCleanup }) {
     editors.push(editor);
   }
   await waitUntil(() =>
-    editors.every(({ threadStatuses }) => threadStatuses.includes("live")),
+    editors.every(({ thread }) => thread.statuses.includes("live")),
   );
 
   // Consecutive connections reach different processes.

@@ -55,7 +55,7 @@ for (const [stage, stopAtStage] of Object.entries(STAGES)) {
       const storedEntry = backend.getEntry(entry);
       assert.equal(storedEntry.body, "0:1");
       assert.equal(backend.getPhotoSha256(storedEntry), photo.sha256);
-      assert.deepEqual(await phone.listLeftovers(), []);
+      assert.deepEqual(await phone.listResidualData(), []);
     });
 
     test("ends deleted, without files, after a delete", async () => {
@@ -68,7 +68,7 @@ for (const [stage, stopAtStage] of Object.entries(STAGES)) {
 
       assert.equal(backend.getEntry(entry).state, "deleted");
       assert.equal(backend.tables.photoFiles.size, 0);
-      assert.deepEqual(await phone.listLeftovers(), []);
+      assert.deepEqual(await phone.listResidualData(), []);
     });
   });
 }
@@ -171,7 +171,7 @@ test("discarding a failed correction also discards the entry's later changes", a
 
   assert.deepEqual(await backend.listPublicBodies(), ["A", "B"]);
   assert.deepEqual(phone.getEntry(entry), backend.getEntry(entry));
-  assert.deepEqual(await phone.listLeftovers(), []);
+  assert.deepEqual(await phone.listResidualData(), []);
 });
 
 test("a photo that is removed and then replaced offline is never uploaded", async () => {
@@ -188,7 +188,7 @@ test("a photo that is removed and then replaced offline is never uploaded", asyn
   const storedHashes = backend.revisions.map(({ photoSha256 }) => photoSha256);
   assert.deepEqual(storedHashes, [newPhoto.sha256]);
   assert.equal(backend.tables.photos.size, 1);
-  assert.deepEqual(await phone.listLeftovers(), []);
+  assert.deepEqual(await phone.listResidualData(), []);
 });
 
 test("an edit can change the alt text and keep the photo", async () => {

@@ -50,7 +50,7 @@ test("a kill at any storage or network step publishes each entry once, in order"
       message,
     );
     await phone.sweepPhotoFiles();
-    assert.deepEqual(await phone.listLeftovers(), [], message);
+    assert.deepEqual(await phone.listResidualData(), [], message);
   }
   assert.ok(stepCount > 20, `only ${stepCount} steps were covered`);
 });
@@ -67,7 +67,7 @@ test("a kill right after a delete is stored does not revive the entry", async ()
   phone.goOnline();
 
   assert.deepEqual(await backend.listPublicBodies(), []);
-  assert.deepEqual(await phone.listLeftovers(), []);
+  assert.deepEqual(await phone.listResidualData(), []);
 });
 
 describe("a submission", () => {

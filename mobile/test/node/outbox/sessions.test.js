@@ -108,7 +108,7 @@ describe("after another account signs in, the first account's items", () => {
     phone.goOnline();
 
     assert.deepEqual(await backend.listPublicBodies(), ["B"]);
-    assert.deepEqual(await phone.listLeftovers(), []);
+    assert.deepEqual(await phone.listResidualData(), []);
   });
 });
 

@@ -61,7 +61,7 @@ for (const [name, value] of Object.entries(CORRUPT_VALUES)) {
       await backend.waitUntilIdle();
       await phone.sweepPhotoFiles();
 
-      assert.deepEqual(await phone.listLeftovers(), []);
+      assert.deepEqual(await phone.listResidualData(), []);
     });
   });
 }
@@ -202,6 +202,22 @@ test("an item whose discard was rejected on ios survives a restart", async () =>
 
   const bodies = phone.getThread(ticker).map(({ body }) => body);
   assert.deepEqual(bodies, ["0:1", "B"]);
+});
+
+test("a deleted entry whose record could not be removed is not revived by discarding its delete", async (context) => {
+  const { backend, phone, ticker } = await createOfflineFixture();
+  const entry = await phone.sendEntry(ticker, "A");
+  const rejectRemoval = () => Promise.reject(new Error("database is locked"));
+  context.mock.method(phone.storage, "multiRemove", rejectRemoval, {
+    times: 1,
+  });
+  await phone.deleteEntry(entry);
+  await backend.waitUntilIdle();
+
+  await phone.outbox.discardItem(phone.getItems()[0].localId);
+  await phone.launch();
+
+  assert.deepEqual(phone.getItems(), []);
 });
 
 test("a lost seq counter does not let a new entry overtake", async () => {

@@ -191,7 +191,7 @@ async function assertEditorInvariants(editor, allRevisions) {
   assertNothingOvertaken({ editor, entries, revisions });
   assertOnlyExpectedFailures(editor);
   assert.ok(phone.network.maxConcurrentRequests <= 1, "Concurrent requests");
-  assert.deepEqual(await phone.listLeftovers(), [], "Left on the phone");
+  assert.deepEqual(await phone.listResidualData(), [], "Left on the phone");
 }
 
 /** Throws an AssertionError that names the violation, if the finished history has one. */

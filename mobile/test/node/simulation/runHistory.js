@@ -7,6 +7,10 @@ const STEP_FUNCTIONS = { ...editorSteps, ...faultSteps };
 const LAUNCH_MS = 50;
 // Longer than the longest fault plus the longest backoff delay.
 const RECOVERY_MS = 180_000;
+// Discarding a failed item can expose another behind it.
+const MAX_DRAIN_ROUNDS = 20;
+// Longer than the lifetime of an upload that was never attached.
+const SWEEP_DELAY_MS = 25 * 3_600_000;
 
 function createMany(count, create) {
   return Promise.all(Array.from({ length: count }, create));
@@ -37,17 +41,11 @@ async function drainQueues({ backend, editors, tickers }) {
     );
   }
 
-  let itemCount = Infinity;
-  for (;;) {
+  for (let round = 0; round < MAX_DRAIN_ROUNDS; round += 1) {
     await backend.advanceTime(RECOVERY_MS);
-    for (const editor of editors) editorSteps.resendFailedItems(editor);
+    editors.forEach(editorSteps.resendFailedItems);
     await backend.advanceTime(RECOVERY_MS);
-
-    const items = editors.flatMap(({ phone }) => phone.getItems());
-    // A discarded create becomes a delete, so only the other items measure progress.
-    const nextItemCount = items.filter(({ op }) => op !== "delete").length;
-    if (items.length === 0 || nextItemCount === itemCount) return;
-    itemCount = nextItemCount;
+    if (editors.every(({ phone }) => phone.getItems().length === 0)) return;
 
     for (const { phone, discardItem } of editors) {
       const items = phone.getItems();
@@ -58,7 +56,7 @@ async function drainQueues({ backend, editors, tickers }) {
 
 async function sweepFiles({ backend, editors }) {
   await launchApps(backend, editors);
-  await backend.advanceTime(25 * 3_600_000);
+  await backend.advanceTime(SWEEP_DELAY_MS);
   await backend.runScheduler();
   await backend.runSweep();
 }

@@ -122,7 +122,7 @@ export function createTestPhone({
     },
 
     /** Resolves to the keys and file names that an empty outbox must not leave behind. */
-    async listLeftovers() {
+    async listResidualData() {
       const keys = await phone.storage.getAllKeys();
       return [
         ...keys.filter((key) => /^outbox\/(item|status)\//.test(key)),

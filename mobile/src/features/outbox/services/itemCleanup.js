@@ -46,6 +46,7 @@ export function createItemCleanup({ itemStorage, photoFiles, getQueuedItems }) {
   return {
     removeItems,
     scheduleRemoval,
+    flushBacklog,
     listReferencedFileNames: () => listPhotoFileNames(listStoredItems()),
   };
 }

@@ -100,6 +100,8 @@ export function createItemQueue({ store, itemStorage, photoFiles }) {
   }
 
   async function discardItems(discardedItems) {
+    // A delete's record must outlast the records of the items that it superseded.
+    await cleanup.flushBacklog();
     try {
       await cleanup.removeItems(discardedItems);
     } catch (error) {

@@ -82,8 +82,9 @@ export function createSender({
     }
   }
 
-  function handleResult(plan, { entry, sentBytes }) {
-    retryTimer.resetBackoff();
+  function handleResult(plan, { entry, sentBytes, hasAdvanced }) {
+    // Every attempt at a photo starts with an offset request, which is not progress.
+    if (entry || hasAdvanced) retryTimer.resetBackoff();
     if (entry) outcomes.recordSuccess(plan, entry);
     else outcomes.recordProgress(plan, sentBytes);
   }

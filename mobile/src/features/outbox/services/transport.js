@@ -16,6 +16,8 @@ const LINK_ERROR_CODES = ["timeout", "network"];
 export function createTransport({ api, photoFiles, clock }) {
   let chunkBytes = INITIAL_CHUNK_BYTES;
   let upload = null;
+  // The highest offset of the latest upload, across all of its attempts.
+  let highWaterMark = { id: null, offset: 0 };
   // Creates stored during this launch that have not sent a request yet.
   const unsentEntryIds = new Set();
 
@@ -46,7 +48,7 @@ export function createTransport({ api, photoFiles, clock }) {
     const startedAt = clock.now();
     try {
       const response = await api.uploadChunk(plan, { offset, chunk }, context);
-      if (response.offset === offset) throw new ApiError("unexpected_response");
+      if (response.offset <= offset) throw new ApiError("unexpected_response");
       // A short final chunk measures latency rather than throughput.
       if (chunk.length === chunkBytes) {
         const durationMs = clock.now() - startedAt;
@@ -67,7 +69,14 @@ export function createTransport({ api, photoFiles, clock }) {
     return sendChunk(plan, current, context);
   }
 
-  /** Resolves to `{ entry }` after the write, or to `{ sentBytes }` during the upload. */
+  function raiseHighWaterMark({ id, offset }) {
+    const hasAdvanced =
+      offset > (highWaterMark.id === id ? highWaterMark.offset : 0);
+    if (hasAdvanced) highWaterMark = { id, offset };
+    return hasAdvanced;
+  }
+
+  /** Resolves to `{ entry }` after the write, or to `{ sentBytes, hasAdvanced }` before it. */
   async function sendNextRequest(plan, context) {
     const isFirstRequest = unsentEntryIds.delete(plan.item.entryId);
     if (!plan.photo) return { entry: await api.writeEntry(plan, context) };
@@ -79,7 +88,7 @@ export function createTransport({ api, photoFiles, clock }) {
     }
     const { offset, imagePath } = await continueUpload(plan, current, context);
     Object.assign(current, { offset, imagePath });
-    return { sentBytes: offset };
+    return { sentBytes: offset, hasAdvanced: raiseHighWaterMark(current) };
   }
 
   return {
