@@ -12,9 +12,9 @@ const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, "bundles");
 // Metro caches inlined settings in TMPDIR. A shared cache could put API_URL into a real release.
 const CACHE_DIRECTORY = path.join(OUTPUT_DIRECTORY, "bundleCache");
 
-function exportBundles(apiUrl) {
+function exportBundles(apiUrl, outputDirectory) {
   return runExpo(
-    ["expo", "export", "--source-maps", "--output-dir", EXPORT_DIRECTORY],
+    ["expo", "export", "--source-maps", "--output-dir", outputDirectory],
     {
       environment: { EXPO_PUBLIC_API_URL: apiUrl, TMPDIR: CACHE_DIRECTORY },
     },
@@ -28,18 +28,24 @@ function readExportedFile(relativePath) {
 async function readBundle(platform) {
   const { fileMetadata } = JSON.parse(await readExportedFile("metadata.json"));
   const bundlePath = fileMetadata[platform].bundle;
-  const { sources } = JSON.parse(await readExportedFile(`${bundlePath}.map`));
-  return { bytecode: await readExportedFile(bundlePath), sources };
+  const { sources, sourcesContent } = JSON.parse(
+    await readExportedFile(`${bundlePath}.map`),
+  );
+  return {
+    bytecode: await readExportedFile(bundlePath),
+    sources,
+    sourcesContent,
+  };
 }
 
 await fs.mkdir(CACHE_DIRECTORY, { recursive: true });
-await exportBundles(API_URL);
+await exportBundles(API_URL, EXPORT_DIRECTORY);
 const bundlesByPlatform = {
   ios: await readBundle("ios"),
   android: await readBundle("android"),
 };
 
-for (const [platform, { bytecode, sources }] of Object.entries(
+for (const [platform, { bytecode, sources, sourcesContent }] of Object.entries(
   bundlesByPlatform,
 )) {
   test(`the ${platform} bundle is Hermes bytecode`, () => {
@@ -64,6 +70,12 @@ for (const [platform, { bytecode, sources }] of Object.entries(
     );
   });
 
+  test(`the ${platform} bundle has the compiled text styles`, () => {
+    assert.ok(
+      sourcesContent.some((content) => /"text-body":.+fontSize/.test(content)),
+    );
+  });
+
   test(`the ${platform} bundle has the configured server address`, () => {
     assert.ok(bytecode.includes(API_URL));
   });
@@ -76,7 +88,7 @@ for (const apiUrl of [
 ]) {
   test(`a release build fails when the server address is ${apiUrl}`, async () => {
     await assert.rejects(
-      exportBundles(apiUrl),
+      exportBundles(apiUrl, path.join(OUTPUT_DIRECTORY, "refusedBundles")),
       /EXPO_PUBLIC_API_URL must be an https URL/,
     );
   });

@@ -186,3 +186,15 @@ test("release builds do not allow plain http to the internet", () => {
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
   assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 });
+
+// toastify-react-native depends on 3.8 MB of icon fonts, and the app's toasts use none of them.
+test("the icon fonts of react-native-vector-icons are not linked", async () => {
+  const directories = await listLinkedDirectories("ios");
+
+  assert.deepEqual(
+    directories.filter((directory) =>
+      directory.endsWith("react-native-vector-icons"),
+    ),
+    [],
+  );
+});
