@@ -22,9 +22,9 @@ export function getDevelopmentUrl() {
   return `postgresql:///${DEVELOPMENT_DATABASE_NAME}?${parameters}`;
 }
 
-/** Returns the URL of the "postgres" database on the development server. */
-export function getMaintenanceUrl() {
-  return replaceDatabaseName(getDevelopmentUrl(), MAINTENANCE_DATABASE_NAME);
+/** Returns the URL of the "postgres" database on the server of `databaseUrl`. */
+export function getMaintenanceUrl(databaseUrl = getDevelopmentUrl()) {
+  return replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
 }
 
 /** Creates the database of getDevelopmentUrl() unless it exists, and returns its URL. */
@@ -60,10 +60,9 @@ function createDatabase(name) {
   );
 }
 
+// The URL class rejects "postgresql://user@/name?host=/socket", which PostgreSQL accepts.
 function replaceDatabaseName(databaseUrl, name) {
-  const url = new URL(databaseUrl);
-  url.pathname = `/${name}`;
-  return url.href;
+  return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
 async function runStatement(databaseUrl, statement) {

@@ -1,4 +1,5 @@
 // `npm run dev`, and with --phone `npm run dev:phone`.
+import { homedir } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import {
@@ -23,7 +24,8 @@ import { loadSampleNewsroom } from "./sampleData/loadSampleNewsroom.js";
 import { HILL_CLASSIC_STAGE_3 } from "./sampleData/tickers/hillClassic.js";
 
 const SERVER_ENTRY = path.join(import.meta.dirname, "../server/src/main.js");
-const MEDIA_DIRECTORY = path.join(import.meta.dirname, ".media");
+// The database outlives a clone, so the photos that it refers to must too.
+const MEDIA_DIRECTORY = path.join(homedir(), ".local/share/scenewire-dev");
 
 async function checkSetup() {
   const { values } = parseArgs({

@@ -1,6 +1,9 @@
 import { once } from "node:events";
 import net from "node:net";
 import pg from "pg";
+import { migrateDatabase } from "../../server/src/database/migrateDatabase.js";
+import { createLogger } from "../../server/src/logger.js";
+import { readDatabaseUrl } from "../../server/src/settings.js";
 import { ensureDevelopmentDatabase, getDevelopmentUrl } from "../database.js";
 
 const URL_EXAMPLE =
@@ -56,20 +59,33 @@ function explainDatabaseError(error, { host, port, user, database }) {
   );
 }
 
-/** Returns the URL of the development database, creating the database if it is missing. */
-export async function prepareDatabase() {
-  const url = getDevelopmentUrl();
-  if (!URL.canParse(url) || !/^postgres(ql)?:\/\//.test(url)) {
+function parseDatabaseUrl(url) {
+  try {
+    return new pg.Client(readDatabaseUrl({ DATABASE_URL: url }));
+  } catch {
     throw new SetupError(
       "DATABASE_URL is not a PostgreSQL URL.",
-      `Write it as ${URL_EXAMPLE}`,
+      `Write it as ${URL_EXAMPLE}, with special characters percent-encoded.`,
     );
   }
-  try {
-    return await ensureDevelopmentDatabase();
-  } catch (error) {
-    throw explainDatabaseError(error, new pg.Client(url));
-  }
+}
+
+/** Creates the development database if it is missing, migrates it, and returns its URL. */
+export async function prepareDatabase() {
+  const connection = parseDatabaseUrl(getDevelopmentUrl());
+  const databaseUrl = await ensureDevelopmentDatabase().catch((error) => {
+    throw explainDatabaseError(error, connection);
+  });
+  await migrateDatabase({
+    databaseUrl,
+    logger: createLogger({ level: "silent" }),
+  }).catch(({ cause }) => {
+    throw new SetupError(
+      `Cannot migrate the database "${connection.database}": ${cause.message.split("\n")[0]}.`,
+      "Set DATABASE_URL to a database that does not exist yet, and it will be created.",
+    );
+  });
+  return databaseUrl;
 }
 
 export function parsePort(text) {

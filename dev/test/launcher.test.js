@@ -6,7 +6,7 @@ import path from "node:path";
 import { describe, it } from "node:test";
 import { promisify } from "node:util";
 import { findFreePort } from "../../server/test/support/testServer.js";
-import { getMaintenanceUrl } from "../database.js";
+import { createTemporaryDatabase, getMaintenanceUrl } from "../database.js";
 import { EXPO_PORT } from "../launcher/expoTargets.js";
 
 const LAUNCHER_PATH = path.join(import.meta.dirname, "../start.js");
@@ -112,6 +112,8 @@ describe("npm run dev", () => {
   });
 
   it("says what to stop when the app's port is taken", async (context) => {
+    const database = await createTemporaryDatabase();
+    context.after(database.drop);
     const server = net.createServer().listen(EXPO_PORT, "localhost");
     context.after(() => server.close());
     // A running `npm run dev` holds the port just as well.
@@ -120,10 +122,25 @@ describe("npm run dev", () => {
     );
 
     assert.match(
-      await readFailure({ DATABASE_URL: getMaintenanceUrl() }),
+      await readFailure({ DATABASE_URL: database.url }),
       /8081 is already in use.*\n.*Expo/,
     );
   });
+});
+
+describe("the maintenance URL", () => {
+  for (const [developmentUrl, expectedUrl] of [
+    [
+      "postgres://ada:p%2Fw@localhost:5433/dev?sslmode=require",
+      "postgres://ada:p%2Fw@localhost:5433/postgres?sslmode=require",
+    ],
+    ["postgresql://ada@/dev?host=/tmp", "postgresql://ada@/postgres?host=/tmp"],
+    ["postgresql://localhost", "postgresql://localhost/postgres"],
+  ]) {
+    it(`keeps everything but the database of ${developmentUrl}`, () => {
+      assert.equal(getMaintenanceUrl(developmentUrl), expectedUrl);
+    });
+  }
 });
 
 describe("a process group", () => {
