@@ -19,9 +19,10 @@ function renderIcon(name) {
   return `<span class="icon" aria-hidden="true">${svg}</span>`;
 }
 
+// The same checksum as the app's Avatar, so that a person has one colour in both.
 function describeAvatar(name) {
   const checksum = [...name].reduce(
-    (sum, character) => sum + character.codePointAt(0),
+    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
     0,
   );
   const initials = name.split(/\s+/, 2).map(([character]) => character);

@@ -124,6 +124,7 @@ export function createTickerFeed({
       const snapshot = await getFrame(`${locale} snapshot`, () =>
         loadSnapshot(locale),
       );
+      if (socket.readyState !== socket.OPEN) return;
       sendFrame(socket, snapshot.frame);
       since = snapshot.cursor;
     }

@@ -116,8 +116,10 @@ textarea {
 }
 
 select {
-  padding-block: 0;
-  background: var(--subtle);
+  padding: 0 2.25rem 0 0.875rem;
+  background: var(--subtle) url("chevron.svg") no-repeat right 0.75rem center /
+    1rem;
+  appearance: none;
   font-size: inherit;
 }
 

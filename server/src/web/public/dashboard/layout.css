@@ -67,10 +67,12 @@
 .public-page main .button-quiet {
   --target: 2.75rem;
 
-  margin-block: -0.375rem -0.625rem;
+  margin-block: -0.375rem;
 }
 
 .public-page > nav {
+  --muted: var(--title);
+
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
@@ -86,10 +88,12 @@
 .top-bar {
   position: relative;
   display: grid;
-  grid-template: "brand switcher account" auto "sections sections sections" / auto minmax(
+  grid-template:
+    "brand switcher account" auto "sections sections sections" / auto minmax(
       0,
       1fr
-    ) auto;
+    )
+    auto;
   align-items: center;
   gap: 0.5rem;
   padding-block: 0.75rem;
@@ -111,6 +115,10 @@
   padding: 0.125rem;
   border-radius: 50%;
   text-decoration: none;
+}
+
+.switcher {
+  min-width: 0;
 }
 
 .switcher summary {
@@ -185,9 +193,9 @@
 
 @media (width >= 44rem) {
   .top-bar {
-    grid-template: "brand switcher sections account" / auto fit-content(
-        18rem
-      ) 1fr auto;
+    grid-template:
+      "brand switcher sections account" / auto fit-content(18rem)
+      1fr auto;
     gap: 1.25rem;
   }
 
@@ -207,6 +215,11 @@
 @media (width < 44rem) {
   .top-bar .brand span {
     display: none;
+  }
+
+  .button-row,
+  .button-row > :is(.button, select) {
+    flex-grow: 1;
   }
 }
 

@@ -118,7 +118,7 @@ small,
 
 .member-page {
   background:
-    radial-gradient(44rem 24rem at 12% 0, #7284db26, transparent),
-    radial-gradient(40rem 22rem at 96% 4rem, #b74a2c1f, transparent),
+    radial-gradient(55vw 24rem at 12% 0, #7284db26, transparent),
+    radial-gradient(50vw 22rem at 96% 4rem, #b74a2c1f, transparent),
     var(--screen);
 }

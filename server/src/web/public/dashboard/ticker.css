@@ -34,6 +34,8 @@
 
 .entry-card > .avatar {
   position: absolute;
+  top: 0.75rem;
+  left: 0.875rem;
   width: 1.75rem;
   height: 1.75rem;
   font-size: 0.75rem;
@@ -89,6 +91,27 @@
 @media (width >= 60rem) {
   .desk {
     grid-template-rows: auto 1fr;
+  }
+
+  .entry-card-published {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr) auto;
+  }
+
+  .entry-card-published .entry {
+    display: grid;
+    grid-area: 1 / 1 / auto / -1;
+    grid-template-columns: subgrid;
+  }
+
+  .entry-card-published .entry > :not(header) {
+    grid-column: 1 / -1;
+  }
+
+  .entry-card-published > footer {
+    grid-area: 1 / 2;
+    align-self: start;
+    margin: -0.5rem -0.625rem 0 0;
   }
 
   .desk-unpublished {

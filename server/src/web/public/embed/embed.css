@@ -22,7 +22,12 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.55 system-ui,
+    1rem/1.55 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    "Noto Sans",
+    Arial,
     sans-serif;
 }
 

@@ -28,6 +28,12 @@
   text-decoration: underline;
 }
 
+.entry > header > span + span::before {
+  content: "·" / "";
+  margin: 0 0.375rem 0 -0.25rem;
+  color: var(--muted);
+}
+
 .entry-pin {
   color: var(--accent);
   font-weight: 600;
