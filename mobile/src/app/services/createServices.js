@@ -6,6 +6,7 @@ import { getLocales } from "expo-localization";
 import { createSession } from "@features/auth/store/createSession";
 import { createComposerRegistry } from "@features/composer/store/createComposerRegistry";
 import { createOutbox } from "@features/outbox/services/createOutbox";
+import { createSentPhotoCache } from "@features/photos/store/createSentPhotoCache";
 import { createDiskCache } from "@shared/cache/createDiskCache";
 import { createPriorityStorage } from "@shared/cache/createPriorityStorage";
 import { createThreadCache } from "@shared/cache/createThreadCache";
@@ -60,13 +61,15 @@ export function createServices({
   });
   const i18n = createI18n(selectLocale(session.store.getState()));
   const feedback = createOutboxFeedback({ t: i18n.t });
+  const sentPhotoCache = createSentPhotoCache({ photoFiles });
   const outbox = createOutbox({
     storage,
-    photoFiles,
+    photoFiles: { ...photoFiles, remove: sentPhotoCache.removeFile },
     http,
     clock,
     createId,
-    onEntryConfirmed(entry, item) {
+    onEntryConfirmed(entry, item, uploadedPhoto) {
+      if (uploadedPhoto) sentPhotoCache.addPhoto(uploadedPhoto);
       threadCache.mergeEntry(item.tickerId, entry);
       feedback.signalConfirmation(entry, item);
     },
@@ -127,6 +130,7 @@ export function createServices({
     photoFiles,
     queryClient,
     reportError,
+    sentPhotoCache,
     session,
     signOut,
     threadCache,

@@ -1,12 +1,16 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@shared/hooks/useAnnouncement";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { radii, textColors, toneSurfaces } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
 import TextButton from "./TextButton";
 import Touchable from "./Touchable";
 
-/** A lasting state. `onPress` makes its text a button, and `onAction` adds one at its end. */
+/**
+ * A lasting state, which is announced if it has a `role`. `onPress` makes its text a button, and
+ * `onAction` adds one at its end.
+ */
 export default function Banner({
   tone = "neutral",
   icon: Icon,
@@ -17,6 +21,7 @@ export default function Banner({
   onPress,
   onAction,
 }) {
+  useAnnouncement(role && message);
   const Content = onPress ? Touchable : View;
 
   return (

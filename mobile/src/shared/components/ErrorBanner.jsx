@@ -1,16 +1,8 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useAnnouncement } from "@shared/hooks/useAnnouncement";
 import Banner from "./Banner";
 
-export default function ErrorBanner({ message, ...bannerProps }) {
-  useAnnouncement(message);
+export default function ErrorBanner(bannerProps) {
   return (
-    <Banner
-      role="alert"
-      tone="danger"
-      icon={TriangleAlert}
-      message={message}
-      {...bannerProps}
-    />
+    <Banner role="alert" tone="danger" icon={TriangleAlert} {...bannerProps} />
   );
 }

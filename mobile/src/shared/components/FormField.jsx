@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, textColors } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
+import FieldError from "./FieldError";
 import Input from "./Input";
 
 /** A labelled react-hook-form input with its validation message below it. */
@@ -44,11 +45,7 @@ export default function FormField({
         />
         {accessory}
       </View>
-      {error && (
-        <Typography role="alert" variant="label" color="danger">
-          {error.message}
-        </Typography>
-      )}
+      {error && <FieldError message={error.message} />}
     </View>
   );
 }

@@ -6,12 +6,17 @@ import { translateError } from "@shared/i18n/translateError";
 export default function PhotoFailureBanner({ failure, onDismiss }) {
   const { t } = useTranslation();
 
+  function openSettings() {
+    onDismiss();
+    Linking.openSettings();
+  }
+
   if (failure.deniedSource) {
     return (
       <ErrorBanner
         message={t(`permissionDenied.${failure.deniedSource}`)}
         actionLabel={t("photo.openSettings")}
-        onAction={() => Linking.openSettings()}
+        onAction={openSettings}
       />
     );
   }

@@ -5,7 +5,7 @@ import CalendarIcon from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import Button from "@shared/components/Button";
 import Input from "@shared/components/Input";
 import Sheet from "@shared/components/overlay/Sheet";
@@ -49,6 +49,11 @@ function ScheduleForm({ initialDate, onConfirm }) {
     setIsCalendarOpen(false);
   }
 
+  function toggleCalendar() {
+    Keyboard.dismiss();
+    setIsCalendarOpen(!isCalendarOpen);
+  }
+
   // The sheet may have been open for minutes, so the time is checked against the clock again.
   function confirm() {
     const currentSelection = { ...selection, now: new Date() };
@@ -67,7 +72,7 @@ function ScheduleForm({ initialDate, onConfirm }) {
         icon={CalendarIcon}
         label={t("schedule.date")}
         aria-expanded={isCalendarOpen}
-        onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+        onPress={toggleCalendar}
       >
         <Typography variant="row">{formatDay(selection.day)}</Typography>
       </SheetRow>

@@ -11,7 +11,7 @@ import Banner from "@shared/components/Banner";
 import Delayed from "@shared/components/Delayed";
 import { useNow } from "@shared/hooks/useNow";
 import { useServices } from "@shared/hooks/useServices";
-import { useOutbox } from "../hooks/useOutbox";
+import { useOutboxWhileFocused } from "../hooks/useOutbox";
 import { summarizeQueue } from "../utils/summarizeQueue";
 
 // On a good link an entry is sent sooner, and the banner would only make the screen jump.
@@ -135,8 +135,10 @@ function SummaryBanner({ summary, isLinked = true, revealItem }) {
  * `revealItem(item)` may show a failed item on the current screen instead, and returns whether it did.
  */
 function QueueBanner(props) {
-  const summary = useOutbox(useShallow(summarizeQueue));
-  const isSessionExpired = useOutbox((state) => state.isSessionExpired);
+  const summary = useOutboxWhileFocused(useShallow(summarizeQueue));
+  const isSessionExpired = useOutboxWhileFocused(
+    (state) => state.isSessionExpired,
+  );
   const status = isSessionExpired ? "session_expired" : summary.status;
   if (status === "empty") return null;
 

@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 import { isFailed } from "../utils/sendOrder";
-import { useOutbox } from "./useOutbox";
+import { useOutboxWhileFocused } from "./useOutbox";
 
 /** Returns a Map from each value of the item field `groupField` to `{ queuedCount, failedCount }`. */
 export function useUnsentCounts(groupField) {
-  const items = useOutbox((state) => state.items);
+  const items = useOutboxWhileFocused((state) => state.items);
 
   return useMemo(() => {
     const countsByGroup = new Map();

@@ -27,7 +27,7 @@ export function useThreadEntries(tickerId) {
   const serverEntries = useMemo(
     () => [
       ...selectPublished(thread.entries, thread.windowStart),
-      ...thread.entries.filter(isUnpublished),
+      ...thread.entries.filter((entry) => entry.state !== "published"),
     ],
     [thread.entries, thread.windowStart],
   );

@@ -1,9 +1,22 @@
 import { Portal } from "@gorhom/portal";
 import { use, useEffect, useRef } from "react";
-import { Keyboard, Pressable, StyleSheet, View } from "react-native";
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useAndroidBack } from "@shared/hooks/useAndroidBack";
 import { colors } from "@shared/theme/tokens.json";
 import { OverlayContext } from "./overlayContext";
+
+function moveFocusTo(view) {
+  // On a phone, View.focus() does not move the screen reader.
+  if (Platform.OS === "web") view.focus();
+  else AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+}
 
 function OverlayFrame({ label, onClose, children }) {
   const { registerOverlay } = use(OverlayContext);
@@ -12,7 +25,7 @@ function OverlayFrame({ label, onClose, children }) {
   useAndroidBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    frameRef.current.focus();
+    moveFocusTo(frameRef.current);
     return registerOverlay();
   }, [registerOverlay]);
 

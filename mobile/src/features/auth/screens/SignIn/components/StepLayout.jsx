@@ -1,10 +1,22 @@
+import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 /** A heading and fields that scroll, above actions that stay within reach of the thumb. */
 export default function StepLayout({ heading, actions, children }) {
+  const scrollRef = useRef(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  // A ScrollView keeps its offset when the keyboard shrinks it, which hides the fields on a small phone.
+  function revealFields() {
+    if (isKeyboardVisible) scrollRef.current.scrollToEnd({ animated: false });
+  }
+
   return (
     <>
       <ScrollView
+        ref={scrollRef}
+        onLayout={revealFields}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -5,7 +5,6 @@ import UserX from "lucide-react-native/icons/user-x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Banner from "@shared/components/Banner";
-import { useAnnouncement } from "@shared/hooks/useAnnouncement";
 import { sizes } from "@shared/theme/tokens.json";
 
 const ICONS = {
@@ -18,7 +17,6 @@ const ICONS = {
 export default function ClosedBanner({ reason }) {
   const { t } = useTranslation();
   const message = t(`closedReason.${reason}`);
-  useAnnouncement(message);
 
   return (
     <View style={styles.container}>

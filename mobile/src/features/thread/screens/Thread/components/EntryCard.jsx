@@ -1,3 +1,4 @@
+import { dequal } from "dequal/lite";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -75,7 +76,8 @@ function EntryCard({ entry, description, isOwn, onOpenOverlay }) {
   );
 }
 
-export default memo(EntryCard);
+// A pending entry and its description are derived anew on every change to the outbox.
+export default memo(EntryCard, dequal);
 
 const styles = StyleSheet.create({
   card: {

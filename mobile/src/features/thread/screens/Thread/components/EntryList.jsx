@@ -73,6 +73,7 @@ export default function EntryList({
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
+        onCommitLayoutEffect={followEnd}
         onContentSizeChange={followEnd}
         onStartReached={loadOlderEntries}
         onStartReachedThreshold={1}

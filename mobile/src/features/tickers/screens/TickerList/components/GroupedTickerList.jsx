@@ -91,6 +91,8 @@ export default function GroupedTickerList({
           refreshing={isRefreshing}
           onRefresh={onRefresh}
           tintColor={textColors.muted}
+          colors={[textColors.primary]}
+          progressBackgroundColor={colors.field}
         />
       }
       ListFooterComponent={
