@@ -53,7 +53,7 @@ test("the queue keeps sending under a pulled-down notification shade", async () 
 test("a restart without a connection returns to the thread and its queued entry", async () => {
   await queueEntryOffline();
 
-  killApp();
+  await killApp();
   launchApp(context);
   await screen.findByText("Kick-off");
   network.setConnected(true);

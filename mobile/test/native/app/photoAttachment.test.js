@@ -75,7 +75,7 @@ test("the text and the photo are recovered after the app is killed behind the ca
   await pickFrom("Camera");
   await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
 
-  killApp();
+  await killApp();
   imagePicker.pendingPhoto = await createGpsExifJpeg({
     width: 320,
     height: 240,

@@ -3,7 +3,7 @@ import { createPhotoFiles } from "@app/platform/photoFiles.js";
 import { createSecureTokenStore } from "@app/platform/secureTokenStore.js";
 import { disableReachabilityProbe } from "@shared/libs/netInfo.js";
 import {
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -38,8 +38,8 @@ export function setUpAppTests({ expectsErrors = false } = {}) {
     crashReporter.report.mockImplementation(logProblem);
   });
 
-  afterEach(() => {
-    killApp();
+  afterEach(async () => {
+    await killApp();
     if (!expectsErrors) {
       expect(logProblem).not.toHaveBeenCalled();
     }
@@ -67,9 +67,9 @@ export function launchApp({ server }) {
 }
 
 /** The instance never returns to the foreground, so its sender stays stopped. */
-export function killApp() {
+export async function killApp() {
   changeAppState("background");
-  cleanup();
+  await cleanupAsync();
 }
 
 export async function pressButton(name) {
