@@ -79,7 +79,8 @@ export function createEntryWriteStore({ tables, notify, onEntrySaved }) {
     );
   }
 
-  function hasConflict({ entry, lockReason }) {
+  function hasConflict({ entry, ticker }) {
+    const storedTicker = tables.tickers.get(entry.tickerId);
     const storedRevision = tables.entries.get(entry.id)?.revision ?? 0;
     const isPhotoMissing =
       entry.imagePath !== null &&
@@ -88,7 +89,8 @@ export function createEntryWriteStore({ tables, notify, onEntrySaved }) {
       );
     return (
       storedRevision !== entry.revision ||
-      tables.tickers.get(entry.tickerId).lockReason !== lockReason ||
+      storedTicker?.workspaceId !== ticker.workspaceId ||
+      storedTicker.lockReason !== ticker.lockReason ||
       isPhotoMissing
     );
   }

@@ -50,7 +50,7 @@ export function createEntryWriteService({ stores, photos, clock }) {
     );
     const savedEntry = await stores.entryWrites.saveEntry({
       entry: nextEntry,
-      lockReason: context.ticker.lockReason,
+      ticker: context.ticker,
       idempotencyKey,
       removedPhotoIds,
       now: context.now,
@@ -73,6 +73,26 @@ export function createEntryWriteService({ stores, photos, clock }) {
     return tombstone;
   }
 
+  /**
+   * Most writes publish a new text entry on an open ticker, so that context is assumed instead of
+   * loaded. If the assumption is wrong, the save conflicts and this resolves to undefined.
+   */
+  async function tryPublishNewText(request) {
+    const { state, headline, body, imagePath } = request.input;
+    if (state !== "published" || imagePath || !(headline || body))
+      return undefined;
+
+    const ticker = {
+      workspaceId: request.actor.workspaceId,
+      lockReason: "none",
+    };
+    return commitRule(
+      applyPut,
+      { ticker, photos: [], now: getTimestamp(clock) },
+      request,
+    );
+  }
+
   function writeAsAuthor(rule, request) {
     return runWrite(request, (context) => {
       assertAuthorAccess(request.actor, context);
@@ -91,7 +111,8 @@ export function createEntryWriteService({ stores, photos, clock }) {
     /** Creates or updates an entry. `request` is `{ actor, entryId, input, idempotencyKey }`. */
     async putEntry(request) {
       const input = parseInput(entryInputSchema, request.input);
-      return writeAsAuthor(applyPut, { ...request, input });
+      const write = { ...request, input };
+      return (await tryPublishNewText(write)) ?? writeAsAuthor(applyPut, write);
     },
 
     publishEntry: (request) => writeAsAuthor(applyPublish, request),

@@ -21,7 +21,7 @@ const LOAD_CONTEXT = `
 const SAVE_ENTRY = `
   WITH ticker AS (
     UPDATE tickers SET entry_cursor = greatest($1, entry_cursor + interval '1 millisecond')
-    WHERE id = $6 AND lock_reason = $2
+    WHERE id = $6 AND lock_reason = $2 AND workspace_id = $23
     RETURNING entry_cursor
   ), saved AS (
     INSERT INTO entries (id, ticker_id, author_id, headline, body, image_path, image_alt,
@@ -95,18 +95,13 @@ export function createEntryWriteStore({ database }) {
 
     /**
      * Atomically stores `entry` as its next revision, with the key and the photos' states.
-     * Resolves to undefined if the entry, its photo or the ticker's `lockReason` has changed.
+     * Resolves to undefined if the stored revision is not `entry.revision`, the photo is gone, or
+     * the stored ticker's workspace or lock reason differs from that of `ticker`.
      */
-    async saveEntry({
-      entry,
-      lockReason,
-      idempotencyKey,
-      removedPhotoIds,
-      now,
-    }) {
+    async saveEntry({ entry, ticker, idempotencyKey, removedPhotoIds, now }) {
       const [assignedFields] = await database.query(SAVE_ENTRY, [
         now,
-        lockReason,
+        ticker.lockReason,
         idempotencyKey,
         removedPhotoIds,
         entry.id, // $5
@@ -127,6 +122,7 @@ export function createEntryWriteStore({ database }) {
         entry.clientSeq, // $20
         entry.revision,
         entry.publishedAt,
+        ticker.workspaceId,
       ]);
       return assignedFields && { ...entry, ...assignedFields };
     },

@@ -1,5 +1,4 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import accountRoutes from "../accounts/accountRoutes.js";
 import entryRoutes from "../entries/entryRoutes.js";
 import { ApiError } from "../errors.js";
@@ -9,6 +8,14 @@ import tickerRoutes from "../tickers/tickerRoutes.js";
 import { validateInput } from "../validation.js";
 import authentication from "./authentication.js";
 import { handleError } from "./errorHandler.js";
+
+// The API serves no documents, so it needs only these of the usual security headers.
+const DEFAULT_HEADERS = {
+  "cache-control": "no-store",
+  "content-security-policy": "default-src 'none'",
+  "cross-origin-resource-policy": "cross-origin",
+  "x-content-type-options": "nosniff",
+};
 
 // Many HTTP clients send a JSON Content-Type with a bodiless POST or DELETE.
 function allowEmptyJsonBodies(app) {
@@ -31,13 +38,6 @@ export default async function apiPlugin(app, { services, clock }) {
     maxAge: 7200,
     strictPreflight: false,
   });
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"] },
-    },
-    crossOriginResourcePolicy: { policy: "cross-origin" },
-  });
   await app.register(authentication, { services });
 
   allowEmptyJsonBodies(app);
@@ -48,7 +48,7 @@ export default async function apiPlugin(app, { services, clock }) {
   );
   app.setErrorHandler(handleError);
   app.addHook("onRequest", async (_request, reply) => {
-    reply.header("cache-control", "no-store");
+    reply.headers(DEFAULT_HEADERS);
   });
   app.setNotFoundHandler(async () => {
     throw new ApiError("not_found", "The route does not exist");

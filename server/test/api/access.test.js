@@ -24,6 +24,8 @@ const MEMBER_ROUTES = {
 const AUTHOR_ROUTES = {
   "PUT /entries/:id (update)": (caller, { draft }) =>
     caller.putEntry(draft.id, { body: "Changed" }),
+  "PUT /entries/:id (publish)": (caller, { draft }) =>
+    caller.putNewEntry({ id: draft.id }),
   "PUT /entries/:id (replay)": (caller, { draft }) =>
     caller.putEntry(draft.id, {}, { key: "applied" }),
   "PUT /entries/:id/image": (caller, { draft }) =>
