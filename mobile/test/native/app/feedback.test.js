@@ -61,6 +61,26 @@ describe("a refused entry", () => {
   });
 });
 
+test("losing the connection is announced to the screen reader", async () => {
+  network.setConnected(false);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "Offline · you can keep writing",
+    ),
+  );
+});
+
+test("opening a sheet moves the screen reader's focus", async () => {
+  await pressButton("More options");
+
+  await screen.findByText("Camera");
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+    expect.anything(),
+    "focus",
+  );
+});
+
 describe("the screen", () => {
   test("stays awake until the queue is empty", async () => {
     context.server.switches.failRequests({ code: "unavailable" });

@@ -38,6 +38,7 @@ test.each([
     await pressButton("Open settings");
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText(notice)).not.toBeOnTheScreen();
   },
 );
 

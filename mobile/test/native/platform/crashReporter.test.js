@@ -78,9 +78,9 @@ const errorFactories = {
     new Error(
       `Failed\nat the ${CANARY} gate 19:45\n at ${CANARY} (${CANARY}.js:19:45)`,
     ),
-  "a message that was replaced later": () =>
-    Object.assign(new Error(`Failed\nat the ${CANARY} gate 19:45:00`), {
-      message: "Failed",
+  "a replaced message that is still in the stack": () =>
+    Object.assign(new Error("Failed"), {
+      stack: `Error: Failed\nat the ${CANARY} gate 19:45:00`,
     }),
   "a stack without frames": () =>
     Object.assign(new Error("Failed"), { stack: `${CANARY}\n${EMAIL}:1:2` }),
