@@ -62,6 +62,17 @@ test("a photo arrives intact, with its alt text", async () => {
   assert.equal(backend.revisions[0].entry.imageAlt, imageAlt);
 });
 
+test("a confirmation names the local file of the photo that it attached", async () => {
+  const { backend, phone, entry, photo } = await createUploadFixture();
+
+  phone.goOnline();
+  await backend.waitUntilIdle();
+
+  assert.deepEqual(phone.uploadedPhotos, [
+    { imagePath: backend.getEntry(entry).imagePath, fileName: photo.fileName },
+  ]);
+});
+
 test("chunks grow to 256 kB on a fast link", async () => {
   const { backend, phone, listChunks } = await createUploadFixture();
 

@@ -47,6 +47,7 @@ export function createTestPhone({
     network: createTestNetwork({ clock, deliverRequest }),
     clockOffsetMs: 0,
     failedItems: [],
+    uploadedPhotos: [],
     expiredTokens: [],
 
     /** Kills the current process, if any, and starts a new one. */
@@ -67,8 +68,10 @@ export function createTestPhone({
         }),
         clock: { ...clock, now: () => clock.now() + phone.clockOffsetMs },
         createId,
-        onEntryConfirmed: (entry, { tickerId }) =>
-          phone.receiveEntry({ ...entry, tickerId }),
+        onEntryConfirmed: (entry, { tickerId }, uploadedPhoto) => {
+          phone.receiveEntry({ ...entry, tickerId });
+          if (uploadedPhoto) phone.uploadedPhotos.push(uploadedPhoto);
+        },
         onItemFailed: (item) => phone.failedItems.push(item),
         onSessionExpired: (expired) => phone.expiredTokens.push(expired),
       });

@@ -14,6 +14,8 @@ import { createTransport } from "./transport.js";
  *
  * `storage` has AsyncStorage's interface, `http` is an axios instance with a
  * baseURL, and `clock` is `{ now, setTimeout, clearTimeout }`.
+ * In `onEntryConfirmed(entry, item, uploadedPhoto)`, `uploadedPhoto` is
+ * `{ imagePath, fileName }` if the write attached an upload. The file is removed afterwards.
  */
 export function createOutbox({
   storage,

@@ -13,10 +13,10 @@ export function createRequestOutcomes({
     });
   }
 
-  function recordSuccess({ item }, entry) {
+  function recordSuccess({ item }, entry, uploadedPhoto) {
     try {
       // The entry reaches the cache before the item leaves, so its row never flickers.
-      onEntryConfirmed(entry, item);
+      onEntryConfirmed(entry, item, uploadedPhoto);
     } finally {
       queue.completeItem(item);
       store.setState({ lastSentAt: clock.now(), uploadProgress: null });

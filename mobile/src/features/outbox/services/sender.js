@@ -82,10 +82,13 @@ export function createSender({
     }
   }
 
-  function handleResult(plan, { entry, sentBytes, hasAdvanced }) {
+  function handleResult(
+    plan,
+    { entry, uploadedPhoto, sentBytes, hasAdvanced },
+  ) {
     // Every attempt at a photo starts with an offset request, which is not progress.
     if (entry || hasAdvanced) retryTimer.resetBackoff();
-    if (entry) outcomes.recordSuccess(plan, entry);
+    if (entry) outcomes.recordSuccess(plan, entry, uploadedPhoto);
     else outcomes.recordProgress(plan, sentBytes);
   }
 

@@ -69,6 +69,14 @@ export function createTransport({ api, photoFiles, clock }) {
     return sendChunk(plan, current, context);
   }
 
+  async function writeWithPhoto(plan, { imagePath }, context) {
+    const data = { ...plan.data, imagePath };
+    return {
+      entry: await api.writeEntry({ ...plan, data }, context),
+      uploadedPhoto: { imagePath, fileName: plan.photo.fileName },
+    };
+  }
+
   function raiseHighWaterMark({ id, offset }) {
     const hasAdvanced =
       offset > (highWaterMark.id === id ? highWaterMark.offset : 0);
@@ -76,16 +84,14 @@ export function createTransport({ api, photoFiles, clock }) {
     return hasAdvanced;
   }
 
-  /** Resolves to `{ entry }` after the write, or to `{ sentBytes, hasAdvanced }` before it. */
+  /** Resolves to `{ entry, uploadedPhoto }` after the write, or to `{ sentBytes, hasAdvanced }` before it. */
   async function sendNextRequest(plan, context) {
     const isFirstRequest = unsentEntryIds.delete(plan.item.entryId);
     if (!plan.photo) return { entry: await api.writeEntry(plan, context) };
 
     const current = getUpload(plan, isFirstRequest);
-    if (current.imagePath) {
-      const data = { ...plan.data, imagePath: current.imagePath };
-      return { entry: await api.writeEntry({ ...plan, data }, context) };
-    }
+    if (current.imagePath) return writeWithPhoto(plan, current, context);
+
     const { offset, imagePath } = await continueUpload(plan, current, context);
     Object.assign(current, { offset, imagePath });
     return { sentBytes: offset, hasAdvanced: raiseHighWaterMark(current) };
