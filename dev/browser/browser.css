@@ -4,10 +4,6 @@ html {
   color-scheme: dark;
 }
 
-[role="dialog"] {
-  overflow: clip;
-}
-
 textarea {
   field-sizing: content;
 }

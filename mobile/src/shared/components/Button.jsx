@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
     minHeight: sizes.button,
-    paddingHorizontal: 16,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radii.control,
   },

@@ -15,5 +15,5 @@ export default function ButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  cell: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
+  cell: { flexGrow: 1, minWidth: 86, maxWidth: "100%" },
 });

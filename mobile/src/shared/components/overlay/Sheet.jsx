@@ -49,7 +49,8 @@ export default function Sheet({ title, label = title, onClose, children }) {
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION_CONFIG}
-          containerStyle={styles.container}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           enablePanDownToClose
@@ -82,8 +83,6 @@ export default function Sheet({ title, label = title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  // A clipping container would scroll when a field takes focus while the sheet opens.
-  container: { overflow: "visible" },
   background: {
     backgroundColor: colors.sheet,
     borderTopLeftRadius: radii.sheet,

@@ -35,7 +35,7 @@ async function prepareAccounts({ server, users, language }) {
       "/me",
       { json: { locale: language } },
     );
-    accounts[key] = { ...user, password, token };
+    accounts[key] = { ...user, locale: language, password, token };
   }
   return accounts;
 }

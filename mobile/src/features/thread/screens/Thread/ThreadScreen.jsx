@@ -92,6 +92,7 @@ export default function ThreadScreen({ route }) {
 const styles = StyleSheet.create({
   summary: {
     flexShrink: 1,
+    overflow: "hidden",
     gap: 8,
     paddingHorizontal: sizes.gutter,
     paddingBottom: 8,
