@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
+import { describeAvatar } from "@scenewire/contract/avatars";
 import { SUPPORTED_LOCALES } from "@scenewire/contract/locales";
 import { createMemo } from "../web/memoization.js";
 import { ROLES } from "../workspaces/access.js";
 import { FIELD_LIMITS } from "./formErrors.js";
 
-const AVATAR_COLOR_COUNT = 6;
 const LANGUAGE_NAMES = { en: "English", de: "Deutsch", fr: "Français" };
 
 const getIconMarkup = createMemo(Infinity);
@@ -17,19 +17,6 @@ function renderIcon(name) {
     ),
   );
   return `<span class="icon" aria-hidden="true">${svg}</span>`;
-}
-
-// The same checksum as the app's Avatar, so that a person has one colour in both.
-function describeAvatar(name) {
-  const checksum = [...name].reduce(
-    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
-    0,
-  );
-  const initials = name.split(/\s+/, 2).map(([character]) => character);
-  return {
-    initials: initials.join("").toUpperCase(),
-    colorIndex: checksum % AVATAR_COLOR_COUNT,
-  };
 }
 
 export const VIEW_HELPERS = Object.freeze({

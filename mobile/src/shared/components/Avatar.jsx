@@ -1,3 +1,4 @@
+import { describeAvatar } from "@scenewire/contract/avatars";
 import { LinearGradient } from "expo-linear-gradient";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
@@ -10,35 +11,20 @@ const VARIANTS = {
   workspace: { size: 40, borderRadius: radii.field, textVariant: "bodyStrong" },
 };
 
-function getInitials(name) {
-  const words = name.split(/\s+/).slice(0, 2);
-  return words
-    .map((word) => Array.from(word)[0])
-    .join("")
-    .toUpperCase();
-}
-
-function selectGradient(name) {
-  const checksum = Array.from(name).reduce(
-    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
-    0,
-  );
-  return avatarGradients[checksum % avatarGradients.length];
-}
-
 function Avatar({ name, variant }) {
   const { size, borderRadius, textVariant } = VARIANTS[variant];
+  const { initials, colorIndex } = describeAvatar(name);
 
   return (
     <LinearGradient
       aria-hidden
-      colors={selectGradient(name)}
+      colors={avatarGradients[colorIndex]}
       start={[0, 0]}
       end={[1, 1]}
       style={[styles.avatar, { width: size, height: size, borderRadius }]}
     >
       <Typography variant={textVariant} allowFontScaling={false}>
-        {getInitials(name)}
+        {initials}
       </Typography>
     </LinearGradient>
   );
