@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
 export const MAX_BUFFERED_BYTES = 1024 * 1024;
 // A publish takes several event loop turns, and each of them waits for one slice.
-const READERS_PER_SLICE = 4;
+const READERS_PER_SLICE = 8;
 const TEXT_FRAME = { binary: false };
 const HEARTBEAT_FRAME = Buffer.from(JSON.stringify({ type: "heartbeat" }));
 
