@@ -42,6 +42,7 @@ export default function createConfig() {
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "dark",
+    experiments: { reactCompiler: true },
     backgroundColor: BACKGROUND_COLOR,
     primaryColor: "#6F9D48",
     icon: "./assets/images/icon.png",

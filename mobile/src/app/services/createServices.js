@@ -36,7 +36,8 @@ export function createServices({
   crashReporter,
 }) {
   const reportError = crashReporter.report;
-  const http = createAxios({ baseURL: apiUrl });
+  // The API uses no cookies, and looking for an XSRF cookie would delay each request.
+  const http = createAxios({ baseURL: apiUrl, withXSRFToken: false });
   const createSocket = (path) =>
     new WebSocket(apiUrl.replace(/^http/, "ws") + path);
   const api = createApiClient({

@@ -1,13 +1,14 @@
 import { useEffect, useState } from "react";
 
-/** Renders `children` once it has been mounted for `delayMs`, or while `isImmediate`, so that brief states do not flash. */
+/** Renders `children` from `delayMs` after mounting, or from the first time `isImmediate` is true. */
 export default function Delayed({ delayMs, isImmediate, children }) {
-  const [hasElapsed, setHasElapsed] = useState(false);
+  const [isVisible, setIsVisible] = useState(isImmediate);
+  if (isImmediate && !isVisible) setIsVisible(true);
 
   useEffect(() => {
-    const timerId = setTimeout(() => setHasElapsed(true), delayMs);
+    const timerId = setTimeout(() => setIsVisible(true), delayMs);
     return () => clearTimeout(timerId);
   }, [delayMs]);
 
-  return hasElapsed || isImmediate ? children : null;
+  return isVisible ? children : null;
 }

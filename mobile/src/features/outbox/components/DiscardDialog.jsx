@@ -3,16 +3,14 @@ import Dialog from "@shared/components/overlay/Dialog";
 import { useServices } from "@shared/hooks/useServices";
 import { useStorageWrite } from "@shared/hooks/useStorageWrite";
 import { useEntryHold } from "../hooks/useEntryHold";
-import { useQueueDescriptions } from "../hooks/useQueueDescriptions";
+import { useItemDescription } from "../hooks/useQueueDescriptions";
 
 /** Confirms discarding the item `localId`. It disappears if a request in flight completes the item. */
 export default function DiscardDialog({ localId, onClose }) {
   const { t } = useTranslation();
   const { outbox } = useServices();
   const awaitWrite = useStorageWrite();
-  const description = useQueueDescriptions().find(
-    ({ item }) => item.localId === localId,
-  );
+  const description = useItemDescription(localId);
   useEntryHold(description?.item.entryId);
   if (!description) return null;
 

@@ -5,6 +5,8 @@ import {
 } from "./entryChanges.js";
 import { isFailed } from "./sendOrder.js";
 
+const memoByFirstItem = new WeakMap();
+
 /**
  * Returns the entries to display for one ticker: the server's `entries` (oldest
  * first) with the queued `items` of `user` applied. Entries that the server has
@@ -29,7 +31,7 @@ export function overlayOutbox({ entries, items, user }) {
       positionedEntries.push(base);
       continue;
     }
-    const entry = applyItems(base, entryItems);
+    const entry = getPendingEntry(base, entryItems);
     const { isUnsent, isDeleting, failedItem } = entry.pending;
     if (isUnsent && isDeleting && !failedItem) continue;
 
@@ -92,6 +94,17 @@ function insertByPublishedAt(entries, entry) {
     ? entries.findIndex(({ publishedAt }) => publishedAt > entry.publishedAt)
     : -1;
   entries.splice(index === -1 ? entries.length : index, 0, entry);
+}
+
+// An entry keeps its identity while its revision and items do, so that its row is not rendered again.
+function getPendingEntry(base, items) {
+  const memo = memoByFirstItem.get(items[0]);
+  const isCurrent =
+    memo?.revision === base.revision &&
+    memo.pending.items.length === items.length &&
+    items.every((item, index) => item === memo.pending.items[index]);
+  if (!isCurrent) memoByFirstItem.set(items[0], applyItems(base, items));
+  return memoByFirstItem.get(items[0]);
 }
 
 function applyItems(base, items) {

@@ -1,6 +1,5 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { useShallow } from "zustand/react/shallow";
 import { useSession } from "@features/auth/hooks/useSession";
 import { useOutbox } from "@features/outbox/hooks/useOutbox";
 import { overlayOutbox } from "@features/outbox/utils/overlayOutbox";
@@ -17,11 +16,7 @@ export function useThreadEntries(tickerId) {
     queryKey: queryKeys.thread(tickerId),
     queryFn: skipToken,
   });
-  const items = useOutbox(
-    useShallow((state) =>
-      state.items.filter((item) => item.tickerId === tickerId),
-    ),
-  );
+  const queuedItems = useOutbox((state) => state.items);
   const user = useSession((state) => state.user);
 
   const serverEntries = useMemo(
@@ -32,13 +27,14 @@ export function useThreadEntries(tickerId) {
     [thread.entries, thread.windowStart],
   );
   const groups = useMemo(() => {
+    const items = queuedItems.filter((item) => item.tickerId === tickerId);
     const entries = overlayOutbox({ entries: serverEntries, items, user });
     return {
       entries,
       publishedEntries: entries.filter((entry) => !isUnpublished(entry)),
       unpublishedEntries: entries.filter(isUnpublished),
     };
-  }, [serverEntries, items, user]);
+  }, [serverEntries, queuedItems, tickerId, user]);
 
   return {
     ...groups,

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
@@ -6,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useSession } from "@features/auth/hooks/useSession";
 import { selectActiveMembership } from "@features/auth/store/createSession";
 import QueueBanner from "@features/outbox/components/QueueBanner";
+import Delayed from "@shared/components/Delayed";
 import Glow from "@shared/components/Glow";
 import IconButton from "@shared/components/IconButton";
 import Screen from "@shared/components/Screen";
@@ -20,7 +22,9 @@ import StaleListBanner from "./components/StaleListBanner";
 import WorkspaceSwitcher from "./components/WorkspaceSwitcher";
 import { useListRefresh } from "./useListRefresh";
 
-export default function TickerListScreen({ navigation }) {
+const COVERED_MOUNT_DELAY_MS = 3000;
+
+function TickerListContent({ navigation }) {
   const { t } = useTranslation();
   const workspaces = useWorkspacesQuery();
   const activeWorkspaceId = useSession(
@@ -87,6 +91,15 @@ export default function TickerListScreen({ navigation }) {
         />
       )}
     </Screen>
+  );
+}
+
+/** When a launch returns to a thread, the list under it waits, so that the thread appears sooner. */
+export default function TickerListScreen({ navigation }) {
+  return (
+    <Delayed delayMs={COVERED_MOUNT_DELAY_MS} isImmediate={useIsFocused()}>
+      <TickerListContent navigation={navigation} />
+    </Delayed>
   );
 }
 

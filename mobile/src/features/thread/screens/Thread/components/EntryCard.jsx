@@ -1,9 +1,7 @@
-import { dequal } from "dequal/lite";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
-import ItemStateChip from "@features/outbox/components/ItemStateChip";
 import Avatar from "@shared/components/Avatar";
 import IconButton from "@shared/components/IconButton";
 import { hasEntryText } from "@shared/libs/copyEntryText";
@@ -12,12 +10,12 @@ import { colors, sizes } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
 import EntryContent from "./EntryContent";
 import EntryTime from "./EntryTime";
+import PendingChip from "./PendingChip";
 import PendingStatus from "./PendingStatus";
 
-/** `description` describes the entry's leading outbox item, if it has one. */
-function EntryCard({ entry, description, isOwn, onOpenOverlay }) {
+function EntryCard({ entry, isOwn, onOpenOverlay }) {
   const { t } = useTranslation();
-  const isFailed = description?.state === "failed";
+  const { pending } = entry;
   const openActions =
     isOwn || hasEntryText(entry)
       ? () => onOpenOverlay({ type: "actions", entryId: entry.id })
@@ -34,7 +32,8 @@ function EntryCard({ entry, description, isOwn, onOpenOverlay }) {
       style={[
         commonStyles.card,
         styles.card,
-        description && (isFailed ? commonStyles.failedCard : styles.unsent),
+        pending &&
+          (pending.failedItem ? commonStyles.failedCard : styles.unsent),
       ]}
     >
       <View style={commonStyles.row}>
@@ -43,8 +42,8 @@ function EntryCard({ entry, description, isOwn, onOpenOverlay }) {
           <Typography color="neutral" numberOfLines={1} style={styles.author}>
             {isOwn ? t("entry.you") : entry.authorName}
           </Typography>
-          {description ? (
-            <ItemStateChip description={description} />
+          {pending ? (
+            <PendingChip entry={entry} />
           ) : (
             <EntryTime entry={entry} isOwn={isOwn} />
           )}
@@ -65,19 +64,12 @@ function EntryCard({ entry, description, isOwn, onOpenOverlay }) {
         onOpenActions={openActions}
         onOpenPhoto={() => onOpenOverlay({ type: "photo", entryId: entry.id })}
       />
-      {description && (
-        <PendingStatus
-          entry={entry}
-          description={description}
-          onOpenOverlay={onOpenOverlay}
-        />
-      )}
+      {pending && <PendingStatus entry={entry} onOpenOverlay={onOpenOverlay} />}
     </Pressable>
   );
 }
 
-// A pending entry and its description are derived anew on every change to the outbox.
-export default memo(EntryCard, dequal);
+export default memo(EntryCard);
 
 const styles = StyleSheet.create({
   card: {

@@ -3,10 +3,8 @@ import { isSameDay } from "date-fns/isSameDay";
 import { useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { useSession } from "@features/auth/hooks/useSession";
-import { useQueueDescriptions } from "@features/outbox/hooks/useQueueDescriptions";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { useOlderEntriesMutation } from "../../../services/useOlderEntriesMutation";
-import { findEntryDescription } from "../../../utils/findEntryDescription";
 import { useScrollPosition } from "../useScrollPosition";
 import DaySeparator from "./DaySeparator";
 import EntryCard from "./EntryCard";
@@ -28,7 +26,6 @@ export default function EntryList({
 }) {
   const listRef = useRef(null);
   const userId = useSession((state) => state.user?.id);
-  const descriptions = useQueueDescriptions();
   const olderEntries = useOlderEntriesMutation(ticker);
   const {
     isAtEnd,
@@ -55,7 +52,6 @@ export default function EntryList({
         {startsDay && <DaySeparator date={getEntryDate(entry)} />}
         <EntryCard
           entry={entry}
-          description={findEntryDescription(descriptions, entry)}
           isOwn={entry.authorId === userId}
           onOpenOverlay={onOpenOverlay}
         />

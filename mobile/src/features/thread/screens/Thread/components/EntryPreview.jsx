@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useQueueDescriptions } from "@features/outbox/hooks/useQueueDescriptions";
 import { isUnpublished } from "@shared/cache/threadState";
 import { getEntryLabel } from "@shared/i18n/getEntryLabel";
 import { commonStyles } from "@shared/theme/commonStyles";
 import Typography from "@shared/theme/Typography";
-import { findEntryDescription } from "../../../utils/findEntryDescription";
 import EntryContent from "./EntryContent";
 import PendingStatus from "./PendingStatus";
 import UnpublishedByline from "./UnpublishedByline";
@@ -13,7 +11,6 @@ import UnpublishedByline from "./UnpublishedByline";
 /** Heads the entry sheet: a draft or a scheduled entry whole, any other by name. */
 export default function EntryPreview({ entry, onOpenOverlay }) {
   const { t } = useTranslation();
-  const description = findEntryDescription(useQueueDescriptions(), entry);
 
   if (!isUnpublished(entry)) {
     return (
@@ -35,12 +32,8 @@ export default function EntryPreview({ entry, onOpenOverlay }) {
         entry={entry}
         onOpenPhoto={() => onOpenOverlay({ type: "photo", entryId: entry.id })}
       />
-      {description && (
-        <PendingStatus
-          entry={entry}
-          description={description}
-          onOpenOverlay={onOpenOverlay}
-        />
+      {entry.pending && (
+        <PendingStatus entry={entry} onOpenOverlay={onOpenOverlay} />
       )}
     </View>
   );

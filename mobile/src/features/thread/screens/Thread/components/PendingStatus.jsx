@@ -1,8 +1,12 @@
 import FailedItemButtons from "@features/outbox/components/FailedItemButtons";
 import ItemProgress from "@features/outbox/components/ItemProgress";
+import { useEntryDescription } from "@features/outbox/hooks/useQueueDescriptions";
 import ServerStateNote from "./ServerStateNote";
 
-export default function PendingStatus({ entry, description, onOpenOverlay }) {
+export default function PendingStatus({ entry, onOpenOverlay }) {
+  const description = useEntryDescription(entry);
+  if (!description) return null;
+
   return (
     <>
       <ServerStateNote entry={entry} />
