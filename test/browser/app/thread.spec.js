@@ -143,3 +143,22 @@ test("an offline restart returns to the open thread, from the cache", async ({
   await phone.start();
   await expect(phone.entries).toContainText("Kick-off");
 });
+
+test("a tap on the blocked banner scrolls to the failed entry", async ({
+  server,
+  editor,
+  phone,
+}) => {
+  await phone.setOnline(false);
+  for (let number = 1; number <= 14; number += 1)
+    await phone.sendEntry(`Minute ${number}.`);
+  await server.changeTickerState(editor.tickerId, "end");
+  await phone.setOnline(true);
+  const banner = phone.getText("Blocked by a failed entry");
+  await banner.waitFor();
+  await expect(phone.getButton("Send again")).not.toBeInViewport();
+
+  await banner.click();
+  await expect(phone.getButton("Send again")).toBeInViewport();
+  await expect(phone.getButton("Go to the newest entry")).toBeVisible();
+});

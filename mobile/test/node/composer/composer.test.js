@@ -187,3 +187,31 @@ for (const [name, before, after, expected] of [
     assert.equal(findInsertedText(before, after), expected);
   });
 }
+
+test("a record in composer format 1 opens whole", async () => {
+  const fixture = await createComposerFixture();
+  const { phone, ticker } = fixture;
+  const values = { headline: "Goal", body: "A header.", imageAlt: "The net" };
+  const newEntryId = randomUUID();
+  await phone.storage.setItem(
+    `composer/v1/${phone.user.id}/${ticker.id}`,
+    JSON.stringify({
+      values,
+      newEntryId,
+      photo: PHOTO,
+      edit: null,
+      submission: null,
+    }),
+  );
+  await fixture.restartApp();
+  await fixture.tapSend();
+
+  const [{ entryId, payload }] = phone.getItems();
+  assert.equal(entryId, newEntryId);
+  assert.deepEqual(payload, {
+    ...values,
+    photo: PHOTO,
+    state: "published",
+    scheduledFor: null,
+  });
+});

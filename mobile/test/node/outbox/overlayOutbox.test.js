@@ -159,3 +159,13 @@ test("a correction of an entry that is not loaded is sorted by publishedAt", asy
     ["A, corrected", "B"],
   );
 });
+
+test("an unsent entry keeps its identity when another is queued", async () => {
+  const { phone, ticker } = await createThreadFixture();
+  const entry = await phone.sendEntry(ticker, "B");
+  const entryBefore = phone.getEntry(entry);
+
+  await phone.sendEntry(ticker, "C");
+
+  assert.equal(phone.getEntry(entry), entryBefore);
+});

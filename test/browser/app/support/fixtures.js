@@ -26,7 +26,7 @@ export const test = base.extend({
         ...options,
       });
       phones.push(phone);
-      phone.page.on("pageerror", (error) => pageErrors.push(error));
+      phone.page.on("pageerror", (error) => pageErrors.push(error.stack));
       await phone.start();
       return phone;
     });

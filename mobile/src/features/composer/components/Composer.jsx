@@ -12,7 +12,7 @@ import { useStorageWrite } from "@shared/hooks/useStorageWrite";
 import { showSuccessToast } from "@shared/libs/toast";
 import { colors, radii, sizes } from "@shared/theme/tokens.json";
 import { usePhotoAttachment } from "../hooks/usePhotoAttachment";
-import { selectHasPhoto, UNCHANGED_PHOTO } from "../store/createComposer";
+import { UNCHANGED_PHOTO } from "../store/createComposer";
 import AttachedPhoto from "./AttachedPhoto";
 import ComposerFields from "./ComposerFields";
 import ComposerMenu from "./ComposerMenu";
@@ -32,7 +32,10 @@ function Composer({
   const awaitWrite = useStorageWrite();
   const [openSheet, setOpenSheet] = useState(null);
   const isLoaded = useStore(composer.store, (state) => state.isLoaded);
-  const hasPhoto = useStore(composer.store, selectHasPhoto);
+  const isPreparingPhoto = useStore(
+    composer.store,
+    (state) => state.photoPromise !== null,
+  );
   const attachedPhoto = useStore(composer.store, (state) =>
     state.photoPromise ? null : state.photo,
   );
@@ -49,6 +52,7 @@ function Composer({
     attachedPhoto === UNCHANGED_PHOTO
       ? getEntryPhoto(editedEntry)
       : attachedPhoto;
+  const hasPhoto = isPreparingPhoto || photo !== null;
   const closeSheet = () => setOpenSheet(null);
 
   async function send() {

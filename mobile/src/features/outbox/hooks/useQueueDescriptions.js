@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { useRef } from "react";
 import { describeQueue } from "../utils/describeQueue";
 import { useOutbox } from "./useOutbox";
 
@@ -16,9 +18,19 @@ export function useQueueDescriptions() {
 
 /** Returns the description of the item `localId`, or undefined if it is not in the queue. */
 export function useItemDescription(localId) {
-  return useOutbox((state) =>
-    selectDescriptions(state).findLast(({ item }) => item.localId === localId),
-  );
+  const lastDescription = useRef(undefined);
+
+  return useOutbox((state) => {
+    const description = selectDescriptions(state).findLast(
+      ({ item }) => item.localId === localId,
+    );
+    // An equal description keeps its identity, so that its row is not rendered again.
+    lastDescription.current = replaceEqualDeep(
+      lastDescription.current,
+      description,
+    );
+    return lastDescription.current;
+  });
 }
 
 /** Returns the description of the item that a pending entry is waiting on. */

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import List from "@shared/components/List";
 import Screen from "@shared/components/Screen";
 import StatusMessage from "@shared/components/StatusMessage";
 import TopBar from "@shared/components/TopBar";
@@ -37,7 +37,7 @@ export default function QueueScreen({ navigation, route }) {
           message={t("queue.empty")}
         />
       ) : (
-        <FlashList
+        <List
           data={descriptions}
           renderItem={({ item }) => (
             <QueueItemCard description={item} onDiscard={setDiscardedLocalId} />

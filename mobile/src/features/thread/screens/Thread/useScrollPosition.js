@@ -1,9 +1,19 @@
 import { useCallback, useRef, useState } from "react";
 
-const BOTTOM_TOLERANCE_PX = 24;
+const BOTTOM_TOLERANCE_PX = 8;
 
 function getNewestPublishedAt(entries) {
   return entries.findLast((entry) => entry.publishedAt)?.publishedAt ?? "";
+}
+
+function getDistanceToEnd(list) {
+  const contentHeight =
+    list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  return (
+    contentHeight -
+    list.getWindowSize().height -
+    list.getAbsoluteLastScrollOffset()
+  );
 }
 
 /**
@@ -47,11 +57,18 @@ export function useScrollPosition({ listRef, entries, userId }) {
     followEnd();
   }
 
+  async function scrollToIndex(index) {
+    const list = listRef.current;
+    setFollowing(false);
+    await list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    // An entry near the end causes no scroll event.
+    if (getDistanceToEnd(list) <= BOTTOM_TOLERANCE_PX) setFollowing(true);
+  }
+
   /** Returns whether the list holds the entry. */
   function scrollToEntry(entryId) {
     const index = entries.findIndex((entry) => entry.id === entryId);
-    if (index !== -1)
-      listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+    if (index !== -1) scrollToIndex(index);
     return index !== -1;
   }
 

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
@@ -9,6 +8,7 @@ import { useUnsentCounts } from "@features/outbox/hooks/useUnsentCounts";
 import Glow from "@shared/components/Glow";
 import IconButton from "@shared/components/IconButton";
 import Input from "@shared/components/Input";
+import List from "@shared/components/List";
 import Screen from "@shared/components/Screen";
 import StatusMessage from "@shared/components/StatusMessage";
 import TopBar from "@shared/components/TopBar";
@@ -66,12 +66,11 @@ export default function TickerSearchScreen({ navigation }) {
           )}
         </View>
       </TopBar>
-      <FlashList
+      <List
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <StatusMessage

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { isSameDay } from "date-fns/isSameDay";
 import { useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { useSession } from "@features/auth/hooks/useSession";
+import List from "@shared/components/List";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { useOlderEntriesMutation } from "../../../services/useOlderEntriesMutation";
 import { useScrollPosition } from "../useScrollPosition";
@@ -61,13 +61,12 @@ export default function EntryList({
 
   return (
     <View testID="entry-list" onLayout={followEnd} style={commonStyles.fill}>
-      <FlashList
+      <List
         ref={listRef}
         data={entries}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry.id}
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         onCommitLayoutEffect={followEnd}
         onContentSizeChange={followEnd}

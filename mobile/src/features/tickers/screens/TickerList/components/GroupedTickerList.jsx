@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet } from "react-native";
 import { useUnsentCounts } from "@features/outbox/hooks/useUnsentCounts";
+import List from "@shared/components/List";
 import TextButton from "@shared/components/TextButton";
 import { useServices } from "@shared/hooks/useServices";
 import { colors, sizes, textColors } from "@shared/theme/tokens.json";
@@ -79,7 +79,7 @@ export default function GroupedTickerList({
   }
 
   return (
-    <FlashList
+    <List
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
