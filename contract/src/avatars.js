@@ -5,7 +5,7 @@ const AVATAR_COLOR_COUNT = 6;
 export function describeAvatar(name) {
   const initials = name.split(/\s+/, 2).map((word) => Array.from(word)[0]);
   const checksum = Array.from(name).reduce(
-    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
+    (sum, character) => sum + character.codePointAt(0),
     0,
   );
   return {

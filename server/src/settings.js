@@ -1,7 +1,7 @@
 import path from "node:path";
 import { z } from "zod";
 
-export class SettingsError extends Error {}
+class SettingsError extends Error {}
 
 const databaseSchema = z.object({
   DATABASE_URL: z

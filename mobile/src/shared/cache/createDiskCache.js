@@ -7,7 +7,7 @@ export const MAX_TOTAL_BYTES = 3_000_000;
 const KEY_PREFIX = "cache/v1/";
 const INDEX_KEY = `${KEY_PREFIX}index`;
 
-export function measureJsonBytes(value) {
+function measureJsonBytes(value) {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 

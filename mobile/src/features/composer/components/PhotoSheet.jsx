@@ -7,11 +7,25 @@ import Chip from "@shared/components/Chip";
 import FormField from "@shared/components/FormField";
 import Sheet from "@shared/components/overlay/Sheet";
 import { commonStyles } from "@shared/theme/commonStyles";
+import { sizes } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
 import LengthCounter from "./LengthCounter";
 import PhotoPreview from "./PhotoPreview";
 
-const PREVIEW_HEIGHT_FRACTION = 0.32;
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.32;
+const MAX_PREVIEW_ASPECT_RATIO = 3;
+
+function getPreviewHeight(photo, windowSize) {
+  const maxHeight = windowSize.height * MAX_PREVIEW_HEIGHT_FRACTION;
+  if (!photo) return maxHeight;
+  const previewWidth =
+    Math.min(windowSize.width, sizes.column) - 2 * sizes.gutter;
+  const aspectRatio = Math.min(
+    photo.width / photo.height,
+    MAX_PREVIEW_ASPECT_RATIO,
+  );
+  return Math.min(previewWidth / aspectRatio, maxHeight);
+}
 
 function describePhoto(t, { width, height, byteLength }) {
   const dimensions = `${width} × ${height}`;
@@ -23,7 +37,7 @@ function describePhoto(t, { width, height, byteLength }) {
 
 export default function PhotoSheet({ composer, photo, onClose }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { control } = composer.form;
 
   function removePhoto() {
@@ -36,7 +50,7 @@ export default function PhotoSheet({ composer, photo, onClose }) {
       <PhotoPreview
         photo={photo}
         contentFit="contain"
-        style={{ height: Math.round(height * PREVIEW_HEIGHT_FRACTION) }}
+        style={{ height: getPreviewHeight(photo, windowSize) }}
       />
       <View style={[commonStyles.wrappingRow, styles.details]}>
         {photo && (
