@@ -1,4 +1,6 @@
+import { queryDatabase } from "../../../server/test/support/queryDatabase.js";
 import { expect, test } from "./support/fixtures.js";
+import { readTextsInVisualOrder } from "./support/phone.js";
 
 async function createEntries(client, count) {
   for (let number = 1; number <= count; number += 1)
@@ -90,15 +92,23 @@ test("an older page loads without moving the entries on screen", async ({
   await expect.poll(() => oldestEntry.boundingBox()).toEqual(initialBox);
 });
 
-test("a day separator heads the entries of a day", async ({
+test("a separator heads the entries of each day", async ({
+  server,
   editor,
-  phone,
+  openThread,
 }) => {
+  const { id } = await editor.createEntry();
+  await queryDatabase(
+    server.databaseUrl,
+    "UPDATE entries SET published_at = '2020-05-04T12:00Z' WHERE id = $1",
+    [id],
+  );
   await createEntries(editor, 2);
-  await expect(phone.entries).toHaveCount(2);
-  await expect(
-    phone.page.getByTestId("entry-list").getByRole("heading"),
-  ).toHaveText(["Today"]);
+  const phone = await openThread(editor);
+  const headings = phone.page.getByTestId("entry-list").getByRole("heading");
+  await expect
+    .poll(() => readTextsInVisualOrder(headings))
+    .toEqual(["4 May 2020", "Today"]);
 });
 
 test("only an entry published over a minute late shows when it was written", async ({

@@ -14,6 +14,7 @@ import { createTickerCache } from "@shared/cache/createTickerCache";
 import { queryKeys } from "@shared/cache/queryKeys";
 import { createI18n } from "@shared/i18n/createI18n";
 import { createApiClient } from "@shared/libs/createApiClient";
+import { createBatchedStore } from "@shared/libs/createBatchedStore";
 import { createId } from "@shared/libs/createId";
 import { createQueryClient } from "@shared/libs/createQueryClient";
 import { systemClock as clock } from "@shared/libs/systemClock";
@@ -84,6 +85,8 @@ export function createServices({
     },
     onSessionExpired: session.expireToken,
   });
+  // Screens read this mirror, so that the next request leaves before any selector runs.
+  const outboxViewStore = createBatchedStore(outbox.store);
   const composers = createComposerRegistry({
     storage,
     outbox,
@@ -128,6 +131,7 @@ export function createServices({
     diskCache,
     i18n,
     outbox,
+    outboxViewStore,
     photoFiles,
     queryClient,
     reportError,

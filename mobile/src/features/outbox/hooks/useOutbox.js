@@ -8,12 +8,12 @@ function skipSubscription() {
 }
 
 export function useOutbox(selector) {
-  return useStore(useServices().outbox.store, selector);
+  return useStore(useServices().outboxViewStore, selector);
 }
 
 /** Like useOutbox, but a screen that lies under another is not rendered again for each Send. */
 export function useOutboxWhileFocused(selector) {
-  const { store } = useServices().outbox;
+  const store = useServices().outboxViewStore;
   const isFocused = useIsFocused();
   const pausableStore = useMemo(
     () => (isFocused ? store : { ...store, subscribe: skipSubscription }),

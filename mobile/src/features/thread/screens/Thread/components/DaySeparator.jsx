@@ -1,11 +1,19 @@
+import { isSameDay } from "date-fns/isSameDay";
 import { StyleSheet, View } from "react-native";
 import { useDateFormatter } from "@shared/i18n/useDateFormatter";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { colors, sizes } from "@shared/theme/tokens.json";
 import Typography from "@shared/theme/Typography";
 
-export default function DaySeparator({ date }) {
+function getEntryDate(entry) {
+  return entry.publishedAt ?? entry.pending.items[0].createdAt;
+}
+
+/** Names the day of the entry `trailingItem`, unless the entry `leadingItem` above it shares that day. */
+export default function DaySeparator({ leadingItem, trailingItem }) {
   const { formatDay } = useDateFormatter();
+  const date = getEntryDate(trailingItem);
+  if (leadingItem && isSameDay(getEntryDate(leadingItem), date)) return null;
 
   return (
     <View style={[commonStyles.row, styles.separator]}>

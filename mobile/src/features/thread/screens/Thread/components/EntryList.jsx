@@ -1,5 +1,4 @@
-import { isSameDay } from "date-fns/isSameDay";
-import { useImperativeHandle, useRef } from "react";
+import { useCallback, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import { useSession } from "@features/auth/hooks/useSession";
 import List from "@shared/components/List";
@@ -12,10 +11,6 @@ import JumpToEndButton from "./JumpToEndButton";
 import OlderEntriesButton from "./OlderEntriesButton";
 
 const POSITION_OPTIONS = { startRenderingFromBottom: true };
-
-function getEntryDate(entry) {
-  return entry.publishedAt ?? entry.pending.items[0].createdAt;
-}
 
 export default function EntryList({
   ref,
@@ -42,22 +37,21 @@ export default function EntryList({
       olderEntries.mutate(windowStart);
   }
 
-  function renderEntry({ item: entry, index }) {
-    const previousEntry = entries[index - 1];
-    const startsDay = previousEntry
-      ? !isSameDay(getEntryDate(previousEntry), getEntryDate(entry))
-      : !windowStart;
-    return (
+  const oldestEntryId = windowStart ? null : entries[0].id;
+  // This does not depend on `entries`, so a change to one row leaves the others alone.
+  const renderEntry = useCallback(
+    ({ item: entry }) => (
       <>
-        {startsDay && <DaySeparator date={getEntryDate(entry)} />}
+        {entry.id === oldestEntryId && <DaySeparator trailingItem={entry} />}
         <EntryCard
           entry={entry}
           isOwn={entry.authorId === userId}
           onOpenOverlay={onOpenOverlay}
         />
       </>
-    );
-  }
+    ),
+    [oldestEntryId, userId, onOpenOverlay],
+  );
 
   return (
     <View testID="entry-list" onLayout={followEnd} style={commonStyles.fill}>
@@ -65,6 +59,7 @@ export default function EntryList({
         ref={listRef}
         data={entries}
         renderItem={renderEntry}
+        ItemSeparatorComponent={DaySeparator}
         keyExtractor={(entry) => entry.id}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onScroll={handleScroll}
