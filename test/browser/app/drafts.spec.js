@@ -202,3 +202,18 @@ test("a colleague's draft opens whole, with its private photo, and cannot be cha
     phone.dialog.getByRole("button").filter({ hasText: /./ }),
   ).toHaveText(["Copy text"]);
 });
+
+test("a long strip scrolls and leaves the composer in view", async ({
+  colleague,
+  phone,
+}) => {
+  for (let number = 1; number <= 15; number += 1)
+    await colleague.createEntry({ body: `Note ${number}.`, state: "draft" });
+  const strip = await expandStrip(phone);
+  await strip.getByText("Note 1.").hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1000);
+    await expect(strip.getByText("Note 15.")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(phone.body).toBeInViewport({ ratio: 1 });
+});
