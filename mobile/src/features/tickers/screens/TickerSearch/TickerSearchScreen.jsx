@@ -8,12 +8,12 @@ import { useUnsentCounts } from "@features/outbox/hooks/useUnsentCounts";
 import Glow from "@shared/components/Glow";
 import IconButton from "@shared/components/IconButton";
 import Input from "@shared/components/Input";
-import List from "@shared/components/List";
 import Screen from "@shared/components/Screen";
 import StatusMessage from "@shared/components/StatusMessage";
 import TopBar from "@shared/components/TopBar";
 import { commonStyles } from "@shared/theme/commonStyles";
 import { colors, radii, sizes, textColors } from "@shared/theme/tokens.json";
+import RowList from "../../components/RowList";
 import SectionHeading from "../../components/SectionHeading";
 import TickerRow from "../../components/TickerRow";
 import { useWorkspacesQuery } from "../../services/useWorkspacesQuery";
@@ -32,7 +32,7 @@ export default function TickerSearchScreen({ navigation }) {
     [searchIndex, deferredQuery],
   );
 
-  function renderRow({ item: row }) {
+  function renderRow(row) {
     if (row.type === "workspaceHeading")
       return <SectionHeading title={row.workspace.workspaceName} />;
     return (
@@ -66,12 +66,9 @@ export default function TickerSearchScreen({ navigation }) {
           )}
         </View>
       </TopBar>
-      <List
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
+      <RowList
+        rows={rows}
+        renderRow={renderRow}
         ListEmptyComponent={
           <StatusMessage
             icon={SearchX}

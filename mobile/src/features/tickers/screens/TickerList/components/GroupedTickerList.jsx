@@ -3,10 +3,10 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet } from "react-native";
 import { useUnsentCounts } from "@features/outbox/hooks/useUnsentCounts";
-import List from "@shared/components/List";
 import TextButton from "@shared/components/TextButton";
 import { useServices } from "@shared/hooks/useServices";
 import { colors, sizes, textColors } from "@shared/theme/tokens.json";
+import RowList from "../../../components/RowList";
 import SectionHeading from "../../../components/SectionHeading";
 import TickerRow from "../../../components/TickerRow";
 import { buildTickerRows } from "../../../utils/buildTickerRows";
@@ -36,7 +36,7 @@ export default function GroupedTickerList({
     [workspaces, activeWorkspace, isEndedExpanded, unsentByTickerId],
   );
 
-  function renderRow({ item: row }) {
+  function renderRow(row) {
     switch (row.type) {
       case "statusHeading":
         return <SectionHeading title={t(`tickerStatus.${row.status}`)} />;
@@ -79,13 +79,9 @@ export default function GroupedTickerList({
   }
 
   return (
-    <List
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      // A ticker that starts running must appear at the top, not above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+    <RowList
+      rows={rows}
+      renderRow={renderRow}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
